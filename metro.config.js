@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// expo-sqlite's web build loads SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+config.resolver.blockList = [
+  ...[config.resolver.blockList].flat(),
+  new RegExp(`^${__dirname.replace(/\W/g, '\\$&')}[\\\\/]\\.(cache|region|bench|diagnostics)`),
+];
+
+module.exports = config;
