@@ -1,0 +1,153 @@
+import KDBush from 'kdbush';
+import type { GridPoint } from '@shared/geo';
+import { PackageFormatError, type Sections } from '../container';
+import {
+  INNER_SAMPLES,
+  networkHeaderSchema,
+  readNetworkArrays,
+  SAMPLE_SPACING_M,
+  type NetworkArrays,
+  type NetworkHeader,
+  type Scramble,
+} from './layout';
+
+/** A segment with a direction: twice its index, plus one where it is walked backwards. */
+export type Stride = number;
+
+function openNodeIndex(sections: Sections): KDBush {
+  const bytes = sections.bytes('network.nodeIndex');
+  try {
+    return KDBush.from(bytes.buffer.slice(bytes.byteOffset, bytes.byteOffset + bytes.length));
+  } catch (cause) {
+    throw new PackageFormatError("The network's index is malformed.", { cause });
+  }
+}
+
+/** The walkable graph. Indices last for one package; ids last while the geometry does. */
+export class Network {
+  readonly header: NetworkHeader;
+  readonly arrays: NetworkArrays;
+  private readonly nodeIndex: KDBush;
+
+  constructor(sections: Sections) {
+    this.header = sections.json('network', networkHeaderSchema);
+    this.arrays = readNetworkArrays(sections, this.header);
+    this.nodeIndex = openNodeIndex(sections);
+  }
+
+  nodePoint(node: number): GridPoint {
+    return { x: this.arrays.nodeX[node] / 10, y: this.arrays.nodeY[node] / 10 };
+  }
+
+  nodeHeight(node: number): number {
+    return this.arrays.nodeHeight[node] / 10;
+  }
+
+  nodeId(node: number): string {
+    return `${this.arrays.nodeX[node]}:${this.arrays.nodeY[node]}`;
+  }
+
+  findNode(id: string): number | null {
+    const [x, y] = id.split(':').map(Number);
+    return this.nodeIndex.range(x, y, x, y)[0] ?? null;
+  }
+
+  nearestNode(
+    point: GridPoint,
+    withinM: number,
+    accept: (node: number) => boolean = () => true,
+  ): number | null {
+    const { nodeX, nodeY } = this.arrays;
+    const x = point.x * 10;
+    const y = point.y * 10;
+    let nearest: number | null = null;
+    let least = Infinity;
+    for (const node of this.nodeIndex.within(x, y, withinM * 10)) {
+      const squared = (nodeX[node] - x) ** 2 + (nodeY[node] - y) ** 2;
+      if (squared < least && accept(node)) {
+        least = squared;
+        nearest = node;
+      }
+    }
+    return nearest;
+  }
+
+  /** Every stride that leaves a node. */
+  stridesFrom(node: number): Stride[] {
+    const { innerNodeLink, exitStart, exitLink, linkStart } = this.arrays;
+    const inner = node - this.header.junctions;
+    if (inner >= 0) {
+      const arriving = inner + innerNodeLink[inner];
+      return [arriving * 2 + 1, arriving * 2 + 2];
+    }
+    return Array.from(exitLink.subarray(exitStart[node], exitStart[node + 1]), (exit) =>
+      exit & 1 ? linkStart[(exit >> 1) + 1] * 2 - 1 : linkStart[exit >> 1] * 2,
+    );
+  }
+
+  strideStart(stride: Stride): number {
+    return this.strideEnd(stride ^ 1);
+  }
+
+  strideEnd(stride: Stride): number {
+    const { segmentLink, linkStart, linkFrom, linkTo } = this.arrays;
+    const link = segmentLink[stride >> 1];
+    const boundary = (stride >> 1) + 1 - (stride & 1);
+    if (boundary === linkStart[link]) return linkFrom[link];
+    if (boundary === linkStart[link + 1]) return linkTo[link];
+    return this.header.junctions + boundary - 1 - link;
+  }
+
+  segmentId(stride: Stride): string {
+    return this.arrays.segmentHash[stride >> 1].toString(36);
+  }
+
+  pathName(stride: Stride): string | null {
+    return this.header.pathNames[this.arrays.segmentName[stride >> 1] - 1] ?? null;
+  }
+
+  /** 0 for a walk, or the number of the scramble that the stride is part of. */
+  scrambleNumber(stride: Stride): number {
+    return this.arrays.linkScramble[this.arrays.segmentLink[stride >> 1]];
+  }
+
+  scramble(scrambleNumber: number): Scramble {
+    return this.header.scrambles[scrambleNumber - 1];
+  }
+
+  /** The numbers of the scrambles that a node is in. A node that any walk touches is in none. */
+  scramblesAt(node: number): number[] {
+    const numbers = this.stridesFrom(node).map((stride) => this.scrambleNumber(stride));
+    return numbers.includes(0) ? [] : [...new Set(numbers)];
+  }
+
+  /** Appends a stride's x, y pairs in metres, leaving out the node that it starts from. */
+  appendShape(stride: Stride, line: number[]): void {
+    const { nodeX, nodeY, shapeStart, shape } = this.arrays;
+    const origin = this.strideStart(stride & ~1);
+    const first = shapeStart[stride >> 1];
+    const last = shapeStart[(stride >> 1) + 1] - 2;
+    for (let offset = 0; offset <= last - first; offset += 2) {
+      const i = stride & 1 ? last - offset : first + offset;
+      line.push((nodeX[origin] + shape[i]) / 10, (nodeY[origin] + shape[i + 1]) / 10);
+    }
+    const end = this.strideEnd(stride);
+    line.push(nodeX[end] / 10, nodeY[end] / 10);
+  }
+
+  /** Appends a stride's samples in metres to a profile that already has its first node's. */
+  appendHeights(stride: Stride, alongM: number[], heightM: number[]): void {
+    const segment = stride >> 1;
+    const startM = alongM[alongM.length - 1];
+    const flatM = this.arrays.segmentFlat[segment] / 100;
+    const inner = Math.ceil(flatM / SAMPLE_SPACING_M) - 1;
+    for (let step = 1; step <= inner; step++) {
+      const sample = stride & 1 ? inner + 1 - step : step;
+      const fromFirstNodeM = sample * SAMPLE_SPACING_M;
+      alongM.push(startM + (stride & 1 ? flatM - fromFirstNodeM : fromFirstNodeM));
+      heightM.push(this.arrays.segmentHeights[segment * INNER_SAMPLES + sample - 1] / 10);
+    }
+    alongM.push(startM + flatM);
+    heightM.push(this.nodeHeight(this.strideEnd(stride)));
+  }
+}

@@ -1,0 +1,5 @@
+// The half of the format that only the builder needs, kept out of the phone's bundle.
+export { jsonSection, packSections, type SectionMap } from './container';
+export * from './network/draft';
+export { encodeNetwork } from './network/encode';
+export { encodeTerrain, interpolateHeight, type GridFrame, type HeightGrid } from './terrain';

@@ -1,0 +1,4 @@
+export * from './nationalGrid';
+export * from './plane';
+export * from './sphere';
+export type * from './types';

@@ -1,0 +1,39 @@
+import proj4 from 'proj4';
+import type { GridPoint, LatLon } from './types';
+
+// Ordnance Survey's seven-parameter transformation, good to about 3 m.
+const NATIONAL_GRID =
+  '+proj=tmerc +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000 +ellps=airy ' +
+  '+towgs84=446.448,-125.157,542.06,0.15,0.247,0.842,-20.489 +units=m +no_defs';
+
+const projection = proj4('WGS84', NATIONAL_GRID);
+
+export function toGrid({ lat, lon }: LatLon): GridPoint {
+  const { x, y } = projection.forward({ x: lon, y: lat });
+  return { x, y };
+}
+
+export function toLatLon({ x, y }: GridPoint): LatLon {
+  const degrees = projection.inverse({ x, y });
+  return { lat: degrees.y, lon: degrees.x };
+}
+
+const SQUARE_LETTERS = 'ABCDEFGHJKLMNOPQRSTUVWXYZ';
+
+/**
+ * An Ordnance Survey reference such as "NY 21541 07216", or null off the grid.
+ * A reference names the square that holds the point, so its figures are cut, never rounded.
+ */
+export function gridReference({ x, y }: GridPoint, figures: 6 | 8 | 10 = 10): string | null {
+  if (!(x >= 0 && x < 700_000 && y >= 0 && y < 1_300_000)) return null;
+  const column = Math.floor(x / 100_000) + 10;
+  const row = 19 - Math.floor(y / 100_000);
+  const square =
+    SQUARE_LETTERS[Math.floor(row / 5) * 5 + Math.floor(column / 5)] +
+    SQUARE_LETTERS[(row % 5) * 5 + (column % 5)];
+  const cut = (metres: number): string =>
+    String(Math.floor(metres % 100_000))
+      .padStart(5, '0')
+      .slice(0, figures / 2);
+  return `${square} ${cut(x)} ${cut(y)}`;
+}

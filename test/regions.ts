@@ -1,0 +1,19 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { packageFolder, readRegion } from '../tools/packageFolder';
+
+/** `npm test` builds the sample valley here, whether or not the real sources are present. */
+export const SAMPLE_FOLDER = path.resolve('.cache/sample-region');
+export const REAL_FOLDER = packageFolder();
+export const SHARED_FOLDER = path.resolve('../shared');
+
+const reportFile = path.join(REAL_FOLDER, 'report.json');
+
+/** Tests of the real fells are skipped, by name, where this is false. */
+export const hasRealFells =
+  existsSync(reportFile) && !JSON.parse(readFileSync(reportFile, 'utf8')).sample;
+
+let sample;
+let real;
+export const sampleRegion = () => (sample ??= readRegion(SAMPLE_FOLDER));
+export const realRegion = () => (real ??= readRegion(REAL_FOLDER));
