@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from 'react-native-paper';
+import { font, palette, space } from '@shared/design';
+
+export interface Figure {
+  label: string;
+  value: string;
+}
+
+interface FigureRowProps {
+  figures: readonly Figure[];
+  fontSize?: number;
+  /** White text, for a coloured header. */
+  onColour?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Figures over their labels. They wrap on a narrow screen or with large text. */
+export const FigureRow = memo(function FigureRow({
+  figures,
+  fontSize = 20,
+  onColour = false,
+  style,
+}: FigureRowProps) {
+  return (
+    <View style={[styles.row, style]}>
+      {figures.map(({ label, value }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={styles.figure}
+        >
+          <Text style={[styles.value, { fontSize }, onColour && styles.onColour]}>{value}</Text>
+          <Text style={[styles.label, onColour && styles.onColour]}>{label}</Text>
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
+  figure: { flexGrow: 1, alignItems: 'center' },
+  value: { fontFamily: font.bold, color: palette.ink },
+  label: { fontSize: 13, color: palette.inkSoft },
+  onColour: { color: palette.onColour },
+});

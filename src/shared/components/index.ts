@@ -1,0 +1,11 @@
+export * from './ActionButton';
+export * from './BlankSlate';
+export * from './Callout';
+export * from './commonStyles';
+export * from './FigureRow';
+export * from './Glyph';
+export * from './GlyphButton';
+export * from './MessageHost';
+export { ask, attempt, toast } from './messages';
+export * from './Prompt';
+export * from './Tag';

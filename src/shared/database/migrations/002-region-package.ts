@@ -1,0 +1,1 @@
+export const regionPackage = `SELECT 1`;

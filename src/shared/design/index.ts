@@ -1,0 +1,3 @@
+export { appTheme } from './appTheme';
+export { fontFiles } from './fontFiles';
+export * from './tokens';

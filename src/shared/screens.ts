@@ -1,0 +1,53 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { GridPoint } from './geo';
+
+/** A walk's figures, handed from Navigate to Log Entry. The entry takes the session's id. */
+export interface WalkToLog {
+  id: string;
+  /** The calendar day on which the walk began, as YYYY-MM-DD. */
+  date: string;
+  title: string;
+  routeId: string | null;
+  distanceM: number;
+  ascentM: number;
+  durationMin: number;
+  summitIds: string[];
+}
+
+/** What another screen asks of the Planner. */
+export type PlannerRequest = { startId: string } | { routeId: string } | { waypointId: string };
+
+export type TabParams = {
+  Map: { show: GridPoint } | undefined;
+  Routes: undefined;
+  Planner: { request?: PlannerRequest } | undefined;
+  Logbook: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Download: undefined;
+  StartPoints: undefined;
+  StartPoint: { startId: string };
+  /** With no route, it shows the walk in progress. */
+  Navigate: { routeId: string } | undefined;
+  Compass: undefined;
+  LogEntry: { entryId?: string; walk?: WalkToLog } | undefined;
+};
+
+export type StackProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+export type TabProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  StackProps<'Tabs'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how React Navigation is typed
+    interface RootParamList extends StackParams {}
+  }
+}
