@@ -1,0 +1,64 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo } from 'react';
+import { CompassScreen } from '@features/compass';
+import { LogEntryScreen } from '@features/logbook';
+import { NavigateScreen } from '@features/navigation';
+import { DownloadScreen } from '@features/offline';
+import { StartPointScreen, StartPointsScreen } from '@features/starts';
+import { palette } from '@shared/design';
+import type { StackParams } from '@shared/screens';
+import { headerOptions } from './headerOptions';
+import type { FirstScreen } from './startUp';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const theme: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: palette.green, background: palette.background },
+};
+
+/** The tabs are always at the foot of the stack, so `popTo('Tabs')` works from anywhere. */
+export const Screens = memo(function Screens({ first }: { first: FirstScreen }) {
+  const routes = [...new Set(['Tabs', first])].map((name) => ({ name }));
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={{ routes }}
+      documentTitle={{ formatter: () => 'Fellway' }}
+    >
+      <Stack.Navigator
+        screenOptions={{ ...headerOptions(), headerBackButtonDisplayMode: 'minimal' }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+        <Stack.Screen
+          name="Download"
+          component={DownloadScreen}
+          options={{ title: 'Offline map' }}
+        />
+        <Stack.Screen
+          name="StartPoints"
+          component={StartPointsScreen}
+          options={{ title: 'Start Points' }}
+        />
+        <Stack.Screen
+          name="StartPoint"
+          component={StartPointScreen}
+          options={{ title: 'Start Point' }}
+        />
+        <Stack.Screen name="Navigate" component={NavigateScreen} options={{ headerShown: false }} />
+        <Stack.Screen
+          name="Compass"
+          component={CompassScreen}
+          options={{ title: 'Summit Compass' }}
+        />
+        <Stack.Screen
+          name="LogEntry"
+          component={LogEntryScreen}
+          options={{ title: 'Log Entry', ...headerOptions(palette.purple) }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+});

@@ -1,0 +1,99 @@
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DiagnosticsSettings } from '@features/diagnostics';
+import { LogbookScreen } from '@features/logbook';
+import { MapScreen } from '@features/map';
+import { UnloggedWalks, WalkBar } from '@features/navigation';
+import { PackageSettings } from '@features/offline';
+import { PlannerScreen } from '@features/planning';
+import { MyRoutesScreen } from '@features/routes';
+import { SettingsScreen } from '@features/settings';
+import { Glyph, type GlyphName } from '@shared/components';
+import { font, palette, size } from '@shared/design';
+import type { TabParams } from '@shared/screens';
+import { headerOptions } from './headerOptions';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+function tab(label: string, icon: GlyphName): BottomTabNavigationOptions {
+  return {
+    tabBarLabel: label,
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ color }) => <Glyph name={icon} color={color} />,
+  };
+}
+
+function tabBar(props: BottomTabBarProps) {
+  return (
+    <>
+      <WalkBar />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
+function LogbookTab() {
+  return <LogbookScreen notice={<UnloggedWalks />} />;
+}
+
+function SettingsTab() {
+  return (
+    <SettingsScreen>
+      <PackageSettings />
+      <DiagnosticsSettings />
+    </SettingsScreen>
+  );
+}
+
+export const Tabs = memo(function Tabs() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      tabBar={tabBar}
+      screenOptions={{
+        ...headerOptions(),
+        tabBarActiveTintColor: palette.green,
+        tabBarInactiveTintColor: palette.inkSoft,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: size.mainButton + bottom },
+      }}
+    >
+      <Tab.Screen
+        name="Map"
+        component={MapScreen}
+        options={{ ...tab('Map', 'map-outline'), headerShown: false }}
+      />
+      <Tab.Screen
+        name="Routes"
+        component={MyRoutesScreen}
+        options={{ ...tab('Routes', 'routes'), title: 'My Routes' }}
+      />
+      <Tab.Screen
+        name="Planner"
+        component={PlannerScreen}
+        options={{ ...tab('Planner', 'map-marker-path'), headerShown: false }}
+      />
+      <Tab.Screen
+        name="Logbook"
+        component={LogbookTab}
+        options={{ ...tab('Logbook', 'book-outline'), ...headerOptions(palette.purple) }}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsTab}
+        options={tab('Settings', 'cog-outline')}
+      />
+    </Tab.Navigator>
+  );
+});
+
+const styles = StyleSheet.create({
+  label: { fontFamily: font.bold, fontSize: 12, lineHeight: 16 },
+});

@@ -1,0 +1,21 @@
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    randomUUID,
+    digest: async (algorithm, bytes) =>
+      Uint8Array.from(createHash(algorithm.replace('-', '')).update(bytes).digest()).buffer,
+  };
+});
+jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
