@@ -15,12 +15,12 @@ export interface Course {
   scrambles: string[];
 }
 
-/** Joins legs end to end. `labels` names the waypoints, so it has one more item than `legs`. */
-export function joinLegs(legs: readonly Leg[], labels: readonly string[]): Course {
+/** Joins legs end to end. There is one more waypoint than there are legs. */
+export function joinLegs(legs: readonly Leg[], waypoints: readonly { label: string }[]): Course {
   const line = legs[0].line.slice(0, 2);
   const alongM = [0];
   const heightM = [legs[0].profile.heightM[0]];
-  const stops = [{ label: labels[0], alongM: 0 }];
+  const stops = [{ label: waypoints[0].label, alongM: 0 }];
   legs.forEach((leg, index) => {
     const startM = alongM[alongM.length - 1];
     for (let i = 2; i < leg.line.length; i++) line.push(leg.line[i]);
@@ -28,7 +28,7 @@ export function joinLegs(legs: readonly Leg[], labels: readonly string[]): Cours
       alongM.push(startM + leg.profile.alongM[i]);
       heightM.push(leg.profile.heightM[i]);
     }
-    stops.push({ label: labels[index + 1], alongM: alongM[alongM.length - 1] });
+    stops.push({ label: waypoints[index + 1].label, alongM: alongM[alongM.length - 1] });
   });
   return { line, profile: { alongM, heightM }, stops, scrambles: scrambleNames(legs) };
 }

@@ -1,5 +1,5 @@
 import proj4 from 'proj4';
-import type { GridPoint, LatLon } from './types';
+import type { GridLine, GridPoint, LatLon } from './types';
 
 // Ordnance Survey's seven-parameter transformation, good to about 3 m.
 const NATIONAL_GRID =
@@ -16,6 +16,12 @@ export function toGrid({ lat, lon }: LatLon): GridPoint {
 export function toLatLon({ x, y }: GridPoint): LatLon {
   const degrees = projection.inverse({ x, y });
   return { lat: degrees.y, lon: degrees.x };
+}
+
+export function lineInDegrees(line: GridLine): LatLon[] {
+  return Array.from({ length: line.length / 2 }, (_, i) =>
+    toLatLon({ x: line[i * 2], y: line[i * 2 + 1] }),
+  );
 }
 
 const SQUARE_LETTERS = 'ABCDEFGHJKLMNOPQRSTUVWXYZ';
