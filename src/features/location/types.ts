@@ -1,12 +1,44 @@
 import type { LatLon } from '@shared/geo';
 
 export interface Fix extends LatLon {
-  /** Milliseconds since 1970, by the receiver's clock. */
+  /** Milliseconds since 1970. */
   t: number;
   accM: number;
 }
 
 export type Heading =
-  | { status: 'absent' | 'uncalibrated' }
+  /** `starting` lasts only until the sensors first answer. */
+  | { status: 'starting' | 'absent' | 'uncalibrated' }
   /** Clockwise from true north. */
   | { status: 'ready'; degrees: number };
+
+/** What the phone allows. After `denied` it will ask again; after `blocked` only settings help. */
+export type Access =
+  'notAsked' | 'denied' | 'blocked' | 'servicesOff' | 'approximate' | 'whileUsing' | 'always';
+
+export interface TrackingListener {
+  /** The system may suspend the app as soon as this settles. */
+  onFixes(fixes: Fix[]): Promise<void>;
+  onFault(): Promise<void>;
+}
+
+export interface LocationSource {
+  /** The clock that fixes are held against. A scripted walk runs it fast. */
+  now(): number;
+  readAccess(): Promise<Access>;
+  /** Shows the system's own question. */
+  requestAccess(level: 'whileUsing' | 'always'): Promise<void>;
+  openSettings(access: Access): Promise<void>;
+  /** Gives fixes while the app is in front. Resolves to the function that stops it. */
+  watch(onFix: (fix: Fix) => void): Promise<() => void>;
+  /** Names who gets the tracked fixes, which may come before any call to `startTracking`. */
+  listen(listener: TrackingListener): void;
+  /** Tracking carries on with the screen off, and after the process is killed. */
+  startTracking(): Promise<void>;
+  stopTracking(): Promise<void>;
+}
+
+export interface HeadingSource {
+  /** `position` says where the walker is, for the declination. Returns the function that stops it. */
+  watch(onHeading: (heading: Heading) => void, position: () => LatLon | null): () => void;
+}
