@@ -1,0 +1,54 @@
+import type { Locality, Summit } from '@region';
+import type { Hill } from '../types';
+import { spokenNames } from './summitNames';
+import { REACH_M, toMetre, type Ground } from './walkNodes';
+
+/** The hill database's codes for the lists we show, best known first. `Ma` is a Marilyn. */
+const LISTS = [
+  ['W', 'wainwright'],
+  ['WO', 'outlying'],
+  ['B', 'birkett'],
+  ['Ma', 'other'],
+] as const;
+
+/** A path this far under a lesser top passes below its crags, and does not visit it. */
+const MOST_BELOW_TOP_M = 30;
+
+const listOf = ({ classes }: Hill): Summit['list'] | undefined =>
+  LISTS.find(([code]) => classes.includes(code))?.[1];
+
+const fiveDecimals = (degrees: number): number => Number(degrees.toFixed(5));
+
+function nodeIdOf(hill: Hill, { network, nearestWalk }: Ground): string | undefined {
+  const node = nearestWalk(hill, REACH_M);
+  if (node === null) return undefined;
+  const isFarBelow = hill.heightM - network.nodeHeight(node) > MOST_BELOW_TOP_M;
+  return isFarBelow && listOf(hill) !== 'wainwright' ? undefined : network.nodeId(node);
+}
+
+export function placeSummits(
+  hills: readonly Hill[],
+  chosenNames: ReadonlyMap<number, string>,
+  localities: readonly Locality[],
+  ground: Ground,
+): Summit[] {
+  const listed = LISTS.flatMap(([, list]) =>
+    hills
+      .filter((hill) => listOf(hill) === list)
+      .sort((a, b) => b.heightM - a.heightM || a.number - b.number)
+      .map((hill) => ({ ...hill, list })),
+  );
+  const names = spokenNames(listed, chosenNames, localities);
+  return listed.map((hill, i) => ({
+    // Logbooks store this id. The hill database never changes or reuses a number.
+    id: `hill-${hill.number}`,
+    name: names[i],
+    ...toMetre(hill),
+    lat: fiveDecimals(hill.lat),
+    lon: fiveDecimals(hill.lon),
+    heightM: Math.round(hill.heightM),
+    dropM: Math.round(hill.dropM),
+    list: hill.list,
+    nodeId: nodeIdOf(hill, ground),
+  }));
+}
