@@ -5,6 +5,8 @@ export const CHUNK_BYTES = 512 * 1024;
 /** The app holds a package in memory, so it refuses a larger one. */
 export const MAX_PACKAGE_BYTES = 200 * 1024 * 1024;
 
+export const MANIFEST_URL = '/package/manifest';
+
 /** What `GET /package/manifest` returns. */
 export const manifestSchema = z.object({
   formatVersion: z.number().int().positive(),
@@ -20,4 +22,8 @@ export type Manifest = z.infer<typeof manifestSchema>;
 
 export function chunkUrl(version: string, chunk: number): string {
   return `/package/chunk/${chunk}?v=${version}`;
+}
+
+export function chunkLength({ bytes }: Pick<Manifest, 'bytes'>, chunk: number): number {
+  return Math.min(CHUNK_BYTES, bytes - chunk * CHUNK_BYTES);
 }

@@ -1,0 +1,7 @@
+import { runCommand } from '../tools/command';
+import { startServer } from './startServer';
+
+void runCommand(async () => {
+  const { url } = await startServer();
+  console.log(`The Fellway server is at ${url}`);
+});

@@ -1,0 +1,3 @@
+export function watchUncaughtErrors(record: () => Promise<void>): void {
+  window.addEventListener('error', () => void record());
+}

@@ -1,0 +1,5 @@
+export { PackageSettings } from './components/PackageSettings';
+export { RegionGate } from './components/RegionGate';
+export { DownloadScreen } from './screens/DownloadScreen';
+export { holdPackage, openLivePackage } from './services/package.service';
+export { currentRegion, onRegionChange, useRegion } from './store/package.store';

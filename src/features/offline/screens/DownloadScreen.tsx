@@ -1,0 +1,109 @@
+import { memo, useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DiagnosticsSwitch, noteNoticeSeen } from '@features/diagnostics';
+import { ActionButton, Callout, commonStyles, Glyph } from '@shared/components';
+import { connection } from '@shared/connection';
+import { palette, radius, size, space } from '@shared/design';
+import type { StackProps } from '@shared/screens';
+import { DownloadStatus } from '../components/DownloadStatus';
+import { WifiOnlySwitch } from '../components/WifiOnlySwitch';
+import { describeProblem, formatMegabytes } from '../rules/problems';
+import { refreshOffer } from '../services/offer.service';
+import { downloadPackage } from '../services/package.service';
+import { isDamaged, usePackage } from '../store/package.store';
+
+function start(): void {
+  noteNoticeSeen();
+  void downloadPackage();
+}
+
+/** Finds the size now, and again if the connection changes while it is unknown. */
+function useOffer(): void {
+  useEffect(() => {
+    if (usePackage.getState().activity.step === 'idle') void refreshOffer();
+    return connection.watch(() => {
+      if (usePackage.getState().offerProblem) void refreshOffer();
+    });
+  }, []);
+}
+
+export const DownloadScreen = memo(function DownloadScreen({ navigation }: StackProps<'Download'>) {
+  const state = usePackage();
+  const { region, staged, offer, offerProblem, activity, held } = state;
+  const { bottom } = useSafeAreaInsets();
+  const manifest = staged?.manifest ?? offer;
+  useOffer();
+  useEffect(() => {
+    if (!region) return;
+    // A walker who came here to mend the map goes back to the walk.
+    if (held) navigation.goBack();
+    else navigation.popTo('Tabs', { screen: 'Map' });
+  }, [region, held, navigation]);
+
+  const unknownSize = offerProblem ? 'Size not known yet' : 'Finding the size…';
+  return (
+    <ScrollView contentContainerStyle={[commonStyles.column, { paddingBottom: bottom + space.lg }]}>
+      {isDamaged(state) && (
+        <Callout
+          tone="warning"
+          title="The map on this phone is damaged"
+          message="Download it again to mend it. Your routes and logbook are safe."
+        />
+      )}
+      <View style={commonStyles.card}>
+        <View style={styles.heading}>
+          <View style={styles.emblem}>
+            <Glyph name="terrain" size={36} color={palette.green} />
+          </View>
+          <View style={commonStyles.fill}>
+            <Text role="heading" variant="titleLarge">
+              Take the fells with you
+            </Text>
+            <Text variant="titleMedium" style={styles.size}>
+              {manifest ? formatMegabytes(manifest.bytes) : unknownSize}
+            </Text>
+          </View>
+        </View>
+        <Text variant="bodyLarge">
+          One download holds the map, paths, heights, start points and summits. After it, Fellway
+          needs no signal.
+        </Text>
+        <DownloadStatus />
+        <WifiOnlySwitch />
+      </View>
+      <View style={commonStyles.card}>
+        <DiagnosticsSwitch />
+      </View>
+      {activity.step === 'idle' && (
+        <>
+          {offerProblem && <Callout tone="warning" message={describeProblem(offerProblem)} />}
+          {offer || !offerProblem ? (
+            <ActionButton
+              icon="download"
+              label="Download"
+              disabled={!offer}
+              onPress={start}
+              style={styles.main}
+            />
+          ) : (
+            <ActionButton
+              icon="refresh"
+              label="Retry"
+              onPress={() => void refreshOffer()}
+              style={styles.main}
+            />
+          )}
+        </>
+      )}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  emblem: { padding: space.md, borderRadius: radius.round, backgroundColor: palette.greenTint },
+  size: { color: palette.green },
+  main: { minHeight: size.mainButton },
+});

@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { palette, radius, size, space } from '@shared/design';
+import { commonStyles } from './commonStyles';
+
+interface SwitchRowProps {
+  label: string;
+  description: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** A setting that is on or off. The whole row is the switch, since the system's is under 48 px. */
+export const SwitchRow = memo(function SwitchRow({
+  label,
+  description,
+  value,
+  onChange,
+}: SwitchRowProps) {
+  return (
+    <Pressable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => [styles.row, pressed && commonStyles.pressed]}
+    >
+      <View style={commonStyles.fill}>
+        <Text variant="titleMedium">{label}</Text>
+        <Text variant="bodyMedium" style={commonStyles.softText}>
+          {description}
+        </Text>
+      </View>
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  track: {
+    width: 52,
+    padding: space.xs,
+    alignItems: 'flex-start',
+    borderRadius: radius.round,
+    backgroundColor: palette.outline,
+  },
+  trackOn: { alignItems: 'flex-end', backgroundColor: palette.green },
+  thumb: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: palette.surface },
+});

@@ -1,0 +1,3 @@
+export { callServer } from './callServer';
+export { connection } from './connection';
+export { DeadlinePassed, withDeadline } from './withDeadline';
