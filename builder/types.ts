@@ -45,6 +45,8 @@ export interface Sources {
 /** A stretch of highway with the class that curation gave it. Every highway is among them. */
 export interface CuratedWay extends SourceLine {
   use: 'walk' | 'scramble' | 'leftOut';
+  /** Left out because it is dangerous, such as a rock climb or tidal sands. */
+  isHazard?: boolean;
 }
 
 /** What `builder/places` works from. */

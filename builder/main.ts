@@ -1,0 +1,52 @@
+import { existsSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { packageFolder } from '../tools/packageFolder';
+import { buildRegion } from './build';
+import { messageOf } from './errors';
+import type { BuildReport } from './report';
+
+const DEFAULT_SOURCES = '../shared/region';
+
+const USAGE = `Usage: npm run region -- [--sample] [--if-stale]
+
+  --sample    Build the fictional sample valley, as happens when there is no source folder.
+  --if-stale  Do nothing if the package was built from these sources, lists and code.
+
+  REGION_SOURCES  The folder with the three source files (${DEFAULT_SOURCES}).
+  REGION_PACKAGE  The folder to write to (.region).`;
+
+function summarise(report: BuildReport): void {
+  const { bytes, networkKm, startPoints, undecidedPaths, wainwrightsUnreachable } = report;
+  console.log(`Built ${(bytes / 1e6).toFixed(1)} MB: ${networkKm} km, ${startPoints} starts.`);
+  if (undecidedPaths > 0) {
+    console.warn(`Screened paths with no decision: ${undecidedPaths}. See report.json.`);
+  }
+  if (wainwrightsUnreachable.length > 0) {
+    console.warn(`No walk from a start reaches ${wainwrightsUnreachable.join(', ')}.`);
+  }
+}
+
+async function main(): Promise<void> {
+  const flag = { type: 'boolean', default: false } as const;
+  const { values } = parseArgs({ options: { sample: flag, 'if-stale': flag, help: flag } });
+  if (values.help) return console.log(USAGE);
+
+  const sources = process.env.REGION_SOURCES || DEFAULT_SOURCES;
+  const hasSources = existsSync(sources);
+  if (!hasSources && !values.sample) {
+    console.warn(`There is no folder ${sources}, so this is the fictional sample valley.`);
+  }
+  const report = await buildRegion({
+    sourceFolder: hasSources && !values.sample ? sources : null,
+    outputFolder: packageFolder(),
+    onlyIfStale: values['if-stale'],
+    progress: (step) => console.log(`${process.uptime().toFixed(0).padStart(3)} s  ${step}`),
+  });
+  if (report) summarise(report);
+  else console.log(`The package in ${packageFolder()} is up to date.`);
+}
+
+main().catch((error: unknown) => {
+  console.error(`${messageOf(error)}\nNothing was built. Any earlier package is as it was.`);
+  process.exitCode = 1;
+});

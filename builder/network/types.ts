@@ -1,0 +1,19 @@
+import type { Scramble } from '@region';
+import type { GridLine } from '@shared/geo';
+import type { SourceLine } from '../types';
+
+/** A piece of highway that others meet only at its ends. Its positions are whole decimetres. */
+export interface Stretch extends SourceLine {
+  scramble?: Scramble;
+}
+
+/** All the ground within `radiusM` of a line, or of a single point. */
+export interface Corridor {
+  line: GridLine;
+  radiusM: number;
+}
+
+/** A decision about every path in a corridor. Its name and reason are written for walkers. */
+export interface Ruling extends Corridor, Scramble {
+  use: 'walk' | 'scramble' | 'leftOut';
+}

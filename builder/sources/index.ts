@@ -1,0 +1,26 @@
+import type { RegionAbout } from '@region';
+import type { Sources } from '../types';
+import { cragNote, describeSources, LAKE_DISTRICT_BOUNDS } from './about';
+import { readElevation } from './elevation';
+import { findSourceFiles } from './files';
+import { readHills } from './hills';
+import { readOsm } from './osm';
+
+/**
+ * Reads a folder of the three source files, or throws `SourceError`. They are taken to be the
+ * Lake District's unless `about` describes another region.
+ */
+export async function readSources(folder: string, about?: RegionAbout): Promise<Sources> {
+  const files = findSourceFiles(folder);
+  const bounds = about?.bounds ?? LAKE_DISTRICT_BOUNDS;
+  const hills = readHills(files.hills, bounds);
+  const terrain = await readElevation(files.terrain, bounds);
+  const features = await readOsm(files.osm, bounds);
+  return {
+    about: about ?? describeSources(files, cragNote(features.lines, hills)),
+    bounds,
+    ...features,
+    terrain,
+    hills,
+  };
+}
