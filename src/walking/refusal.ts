@@ -1,2 +1,4 @@
-/** The planner cannot do what was asked. The message is written for the walker. */
-export class PlanRefusal extends Error {}
+import { Refusal } from '@shared/refusal';
+
+/** A route cannot be planned or walked as asked. */
+export class PlanRefusal extends Refusal {}

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { Refusal } from '../refusal';
 
 export interface Question {
   title: string;
@@ -32,13 +33,13 @@ export function ask(question: Question): Promise<boolean> {
   });
 }
 
-/** Runs something that the walker asked for, and shows `failure` if it throws. */
-export async function attempt(work: () => Promise<unknown>, failure: string): Promise<boolean> {
+/** Runs something that the walker asked for. If it throws, shows the refusal or else `failure`. */
+export async function attempt(work: () => unknown, failure: string): Promise<boolean> {
   try {
     await work();
     return true;
-  } catch {
-    toast(failure);
+  } catch (error) {
+    toast(error instanceof Refusal ? error.message : failure);
     return false;
   }
 }
