@@ -8,5 +8,7 @@ config.resolver.blockList = [
   ...[config.resolver.blockList].flat(),
   new RegExp(`^${__dirname.replace(/\W/g, '\\$&')}[\\\\/]\\.(cache|region|bench|diagnostics)`),
 ];
+// The server's address is written into the code, so cached code must not outlive it.
+config.cacheVersion = `${config.cacheVersion}:${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}`;
 
 module.exports = config;
