@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import type { MapLine, MapMarker } from '@features/map';
+import { toGrid } from '@shared/geo';
+import type { Plan } from '@walking';
+import { PLACE_ICONS } from '../components/placeIcons';
+import type { Suggestion } from '../rules/suggestions';
+
+function linesOf({ legs, waypoints }: Plan): MapLine[] {
+  return legs.map((leg, i) => {
+    if (leg) return { look: 'route', line: leg.line };
+    const [from, to] = [toGrid(waypoints[i]), toGrid(waypoints[i + 1])];
+    return { look: 'straight', line: [from.x, from.y, to.x, to.y] };
+  });
+}
+
+/** A node that is visited again keeps its first number. */
+function waypointMarkers({ waypoints }: Plan): MapMarker[] {
+  return waypoints.flatMap((waypoint, i) =>
+    waypoints.findIndex(({ nodeId }) => nodeId === waypoint.nodeId) < i
+      ? []
+      : {
+          ...toGrid(waypoint),
+          id: waypoint.nodeId,
+          look: 'waypoint',
+          text: String(i + 1),
+          label: `Waypoint ${i + 1}, ${waypoint.label}`,
+        },
+  );
+}
+
+/** What the map draws for a plan. A waypoint's marker has its node's id, and a suggestion's its own. */
+export function usePlanOverlays(plan: Plan, suggestions: readonly Suggestion[]) {
+  return useMemo(() => {
+    const offered = suggestions.map(({ place: { id, x, y, kind, name } }): MapMarker => ({
+      id,
+      x,
+      y,
+      look: 'suggestion',
+      icon: PLACE_ICONS[kind],
+      label: `Add ${name} from the map`,
+    }));
+    return { lines: linesOf(plan), markers: [...waypointMarkers(plan), ...offered] };
+  }, [plan, suggestions]);
+}

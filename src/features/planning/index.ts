@@ -1,0 +1,2 @@
+export { PlannerScreen } from './screens/PlannerScreen';
+export { restorePlan } from './store/planner.store';

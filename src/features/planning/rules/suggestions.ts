@@ -1,0 +1,30 @@
+import type { RecommendedWaypoint } from '@region';
+import { gridDistance, toGrid } from '@shared/geo';
+import type { Plan } from '@walking';
+
+export interface Suggestion {
+  place: RecommendedWaypoint;
+  /** In a straight line from the end of the route. */
+  distanceM: number;
+}
+
+// Far enough to reach the head of a valley from its car park.
+const REACH_M = 7000;
+
+/**
+ * The recommended waypoints to offer next, best first: a Wainwright 3 km off ranks with a minor
+ * feature 1 km off. Those that the route already stops at are left out.
+ */
+export function suggestWaypoints({ region, waypoints }: Plan, most: number): Suggestion[] {
+  if (waypoints.length === 0) return [];
+  const end = toGrid(waypoints[waypoints.length - 1]);
+  const visited = new Set(waypoints.map(({ nodeId }) => nodeId));
+  const near: Suggestion[] = [];
+  for (const place of region.waypoints) {
+    const distanceM = gridDistance(end, place);
+    if (distanceM <= REACH_M && !visited.has(place.nodeId)) near.push({ place, distanceM });
+  }
+  return near
+    .sort((a, b) => a.distanceM * a.place.rank - b.distanceM * b.place.rank)
+    .slice(0, most);
+}
