@@ -1,9 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { packageFolder, readRegion } from '../tools/packageFolder';
+import { packageFolder, readRegion, SAMPLE_PACKAGE_FOLDER } from '../tools/packageFolder';
 
-/** `npm test` builds the sample valley here, whether or not the real sources are present. */
-export const SAMPLE_FOLDER = path.resolve('.cache/sample-region');
+export const SAMPLE_FOLDER = SAMPLE_PACKAGE_FOLDER;
 export const REAL_FOLDER = packageFolder();
 export const SHARED_FOLDER = path.resolve('../shared');
 

@@ -11,12 +11,14 @@ const NAMES = [
 ];
 const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
-/** The browser named by `CHROMIUM`, or else one on the path. */
+/** The browser named by `CHROMIUM`, or else one that is installed. */
 export function findChromium(): string | undefined {
   const onPath = (process.env.PATH ?? '')
     .split(path.delimiter)
     .flatMap((folder: string) => NAMES.map((name) => path.join(folder, name)));
-  return process.env.CHROMIUM ?? [...onPath, MAC_CHROME].find(existsSync);
+  return (
+    process.env.CHROMIUM ?? [...onPath, MAC_CHROME, chromium.executablePath()].find(existsSync)
+  );
 }
 
 export function launchChromium(extraArgs: string[] = []): Promise<Browser> {

@@ -5,6 +5,9 @@ import { manifestSchema, openRegion, type Manifest, type Region } from '@region'
 /** Where the builder writes and the server, the commands and the tests read. */
 export const packageFolder = (): string => path.resolve(process.env.REGION_PACKAGE ?? '.region');
 
+/** `npm test` builds the sample valley here, whether or not the real sources are present. */
+export const SAMPLE_PACKAGE_FOLDER = path.resolve('.cache/sample-region');
+
 export const manifestFile = (folder: string): string => path.join(folder, 'manifest.json');
 
 export const chunkFile = (folder: string, version: string, chunk: number): string =>

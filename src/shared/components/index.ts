@@ -8,4 +8,5 @@ export * from './GlyphButton';
 export * from './MessageHost';
 export { ask, attempt, toast } from './messages';
 export * from './Prompt';
+export * from './SwitchRow';
 export * from './Tag';

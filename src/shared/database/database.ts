@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { takeTurns } from '../takeTurns';
 import { MIGRATIONS } from './migrations';
 import type { Database, Sql } from './types';
 
@@ -44,14 +45,12 @@ function statements(connection: SQLiteDatabase): Sql {
 }
 
 let opened: SQLiteDatabase | null = null;
-let lastInLine: Promise<unknown> = Promise.resolve();
+const queue = takeTurns();
 
 // expo-sqlite lets other statements land inside an open transaction, and its exclusive kind fails
 // in the preview. So everything takes its turn on one connection.
 function inTurn<T>(work: (connection: SQLiteDatabase) => Promise<T>): Promise<T> {
-  const result = lastInLine.then(async () => work((opened ??= await open())));
-  lastInLine = result.catch(() => undefined);
-  return result;
+  return queue(async () => work((opened ??= await open())));
 }
 
 /** Opens and migrates on first use, so it also serves a background task with no screen. */
