@@ -1,0 +1,3 @@
+export { LogbookScreen } from './screens/LogbookScreen';
+export { LogEntryScreen } from './screens/LogEntryScreen';
+export { hasEntry, onEntrySaved } from './services/logbook.service';

@@ -1,0 +1,3 @@
+export { ParkingBadge } from './components/ParkingBadge';
+export { StartPointScreen } from './screens/StartPointScreen';
+export { StartPointsScreen } from './screens/StartPointsScreen';

@@ -1,0 +1,93 @@
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useCallback, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFix } from '@features/location';
+import { RegionGate } from '@features/offline';
+import { useSettings } from '@features/settings';
+import type { StartPoint } from '@region';
+import { commonStyles } from '@shared/components';
+import { SearchField } from '@shared/components/SearchField';
+import { space } from '@shared/design';
+import { gridDistance, toGrid, type GridPoint } from '@shared/geo';
+import type { StackProps } from '@shared/screens';
+import { nameSearch } from '@shared/search';
+import { formatRange } from '@shared/units';
+import { StartRow } from '../components/StartRow';
+import { orderStarts } from '../rules/ordering';
+
+/** A smaller move keeps the order, so that rows do not swap under a thumb. */
+const REORDER_AFTER_M = 100;
+
+function useSteadyPosition(): GridPoint | null {
+  const fix = useFix(useIsFocused());
+  const [held, setHeld] = useState<GridPoint | null>(null);
+  const now = fix && toGrid(fix);
+  if (now && (!held || gridDistance(now, held) > REORDER_AFTER_M)) setHeld(now);
+  return held;
+}
+
+interface StartListProps {
+  starts: readonly StartPoint[];
+  onOpen: (startId: string) => void;
+}
+
+const StartList = memo(function StartList({ starts, onOpen }: StartListProps) {
+  const units = useSettings((settings) => settings.units);
+  const { bottom } = useSafeAreaInsets();
+  const walker = useSteadyPosition();
+  const [query, setQuery] = useState('');
+  const search = useMemo(
+    () => nameSearch(orderStarts(starts, walker), ({ start }) => `${start.name} ${start.area}`),
+    [starts, walker],
+  );
+  const found = useMemo(() => search(query), [search, query]);
+  const count = found.length === 1 ? '1 start point' : `${found.length} start points`;
+  const order = query.trim() ? 'found' : walker ? 'nearest first' : 'from A to Z';
+  return (
+    <>
+      <View style={[commonStyles.column, styles.search]}>
+        <SearchField label="Search by name or valley" query={query} onChange={setQuery} />
+        <Text aria-live="polite" variant="bodyMedium" style={commonStyles.softText}>
+          {found.length > 0
+            ? `${count} ${order}`
+            : 'No start point matches. Try a shorter name, or a valley.'}
+        </Text>
+      </View>
+      <FlatList
+        // A new search starts at the top of its results.
+        key={query}
+        data={found}
+        keyExtractor={({ start }) => start.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[
+          commonStyles.column,
+          { paddingTop: space.xs, paddingBottom: bottom + space.lg },
+        ]}
+        renderItem={({ item: { start, distanceM } }) => (
+          <StartRow
+            start={start}
+            range={distanceM === null ? null : formatRange(distanceM, units)}
+            onPress={onOpen}
+          />
+        )}
+      />
+    </>
+  );
+});
+
+export function StartPointsScreen({ navigation }: StackProps<'StartPoints'>) {
+  const open = useCallback(
+    (startId: string) => navigation.navigate('StartPoint', { startId }),
+    [navigation],
+  );
+  return (
+    <RegionGate>{(region) => <StartList starts={region.startPoints} onOpen={open} />}</RegionGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { gap: space.sm, paddingBottom: space.xs },
+});
