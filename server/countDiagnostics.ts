@@ -1,3 +1,4 @@
+import { runCommand } from '../tools/command';
 import { diagnosticsFolder, storedReports } from './reportStore';
 
 async function countReports(folder: string): Promise<void> {
@@ -17,7 +18,4 @@ async function countReports(folder: string): Promise<void> {
   for (const key of [...counts.keys()].sort()) console.log(`${key}\t${counts.get(key)}`);
 }
 
-countReports(diagnosticsFolder()).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+void runCommand(() => countReports(diagnosticsFolder()));

@@ -14,6 +14,8 @@ export interface ServerOptions {
   trustedProxies?: string;
 }
 
+type RequestError = FastifyError & { headers?: Record<string, string> };
+
 const REQUEST_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 60_000;
 
@@ -28,9 +30,9 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   });
 
   server.setNotFoundHandler((_, reply) => refuse(reply, 404, 'There is nothing at this address.'));
-  server.setErrorHandler((error: FastifyError, _, reply) => {
+  server.setErrorHandler((error: RequestError, _, reply) => {
     const status = error.statusCode ?? 500;
-    if (status < 500) return refuse(reply, status, error.message);
+    if (status < 500) return refuse(reply.headers(error.headers ?? {}), status, error.message);
     console.error(`The server failed: ${error.code ?? error.name}`);
     return refuse(reply, status, STATUS_CODES[status] ?? 'The server failed.');
   });

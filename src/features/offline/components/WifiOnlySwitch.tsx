@@ -7,7 +7,9 @@ export const WifiOnlySwitch = memo(function WifiOnlySwitch() {
   return (
     <SwitchRow
       label="Wi-Fi only"
-      description={wifiOnly ? 'The map waits for Wi-Fi.' : 'The map downloads on any connection.'}
+      description={
+        wifiOnly ? 'The map downloads only on Wi-Fi.' : 'The map downloads on any connection.'
+      }
       value={wifiOnly}
       onChange={(value) => void changeSettings({ wifiOnly: value })}
     />

@@ -1,13 +1,14 @@
-import { memo, useEffect } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import { Divider, Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DiagnosticsSwitch, noteNoticeSeen } from '@features/diagnostics';
-import { ActionButton, Callout, commonStyles, Glyph } from '@shared/components';
+import { ActionButton, Callout, commonStyles } from '@shared/components';
 import { connection } from '@shared/connection';
-import { palette, radius, size, space } from '@shared/design';
+import { palette, size, space } from '@shared/design';
 import type { StackProps } from '@shared/screens';
 import { DownloadStatus } from '../components/DownloadStatus';
+import { Skyline } from '../components/Skyline';
 import { WifiOnlySwitch } from '../components/WifiOnlySwitch';
 import { describeProblem, formatMegabytes } from '../rules/problems';
 import { refreshOffer } from '../services/offer.service';
@@ -33,6 +34,7 @@ export const DownloadScreen = memo(function DownloadScreen({ navigation }: Stack
   const state = usePackage();
   const { region, staged, offer, offerProblem, activity, held } = state;
   const { bottom } = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
   const manifest = staged?.manifest ?? offer;
   useOffer();
   useEffect(() => {
@@ -44,7 +46,12 @@ export const DownloadScreen = memo(function DownloadScreen({ navigation }: Stack
 
   const unknownSize = offerProblem ? 'Size not known yet' : 'Finding the size…';
   return (
-    <ScrollView contentContainerStyle={[commonStyles.column, { paddingBottom: bottom + space.lg }]}>
+    <ScrollView
+      ref={scroller}
+      // Progress and faults come last, and on a small screen would be out of sight.
+      onContentSizeChange={() => activity.step !== 'idle' && scroller.current?.scrollToEnd()}
+      contentContainerStyle={[commonStyles.column, { paddingBottom: bottom + space.lg }]}
+    >
       {isDamaged(state) && (
         <Callout
           tone="warning"
@@ -53,29 +60,24 @@ export const DownloadScreen = memo(function DownloadScreen({ navigation }: Stack
         />
       )}
       <View style={commonStyles.card}>
-        <View style={styles.heading}>
-          <View style={styles.emblem}>
-            <Glyph name="terrain" size={36} color={palette.green} />
-          </View>
-          <View style={commonStyles.fill}>
-            <Text role="heading" variant="titleLarge">
-              Take the fells with you
-            </Text>
-            <Text variant="titleMedium" style={styles.size}>
-              {manifest ? formatMegabytes(manifest.bytes) : unknownSize}
-            </Text>
-          </View>
-        </View>
+        <Skyline />
+        <Text role="heading" variant="titleLarge">
+          Take the fells with you
+        </Text>
         <Text variant="bodyLarge">
           One download holds the map, paths, heights, start points and summits. After it, Fellway
           needs no signal.
         </Text>
-        <DownloadStatus />
-        <WifiOnlySwitch />
+        <Text variant="titleMedium" style={styles.size}>
+          {manifest ? `Size: ${formatMegabytes(manifest.bytes)}` : unknownSize}
+        </Text>
       </View>
       <View style={commonStyles.card}>
         <DiagnosticsSwitch />
+        <Divider />
+        <WifiOnlySwitch />
       </View>
+      <DownloadStatus />
       {activity.step === 'idle' && (
         <>
           {offerProblem && <Callout tone="warning" message={describeProblem(offerProblem)} />}
@@ -102,8 +104,6 @@ export const DownloadScreen = memo(function DownloadScreen({ navigation }: Stack
 });
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  emblem: { padding: space.md, borderRadius: radius.round, backgroundColor: palette.greenTint },
   size: { color: palette.green },
   main: { minHeight: size.mainButton },
 });

@@ -69,6 +69,7 @@ function runReporting(job: (stop: AbortSignal) => Promise<void>): Promise<void> 
       if (stop.aborted) return;
       const problem: Problem =
         error instanceof DownloadProblem ? error.problem : { kind: 'notSaved' };
+      await removeStrays();
       // If this cannot be saved either, the next launch resumes the download.
       await updateStaged({ status: 'failed' }).catch(() => undefined);
       usePackage.setState({ activity: { step: 'failed', problem } });

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { CHUNK_BYTES } from '@region';
 import { serverUrl } from '@shared/config';
+import { DownloadProblem } from '../rules/problems';
 import type { PackageFiles } from '../types';
 
 const INCOMING = 'incoming';
@@ -19,15 +20,19 @@ export const packageFiles: PackageFiles = {
   async download(path, folder, chunk, signal) {
     // Each try has a file of its own: on Android a cancelled one can go on writing.
     const arriving = new File(createFolder(INCOMING), randomUUID());
-    const task = File.createDownloadTask(serverUrl() + path, arriving, {
-      signal,
-      // iOS's background session outlives the app, and would wait for any connection.
-      sessionType: 'foreground',
-      onProgress: ({ bytesWritten }) => {
-        if (bytesWritten > CHUNK_BYTES) task.cancel();
-      },
+    await new Promise((resolve, reject) => {
+      const task = File.createDownloadTask(serverUrl() + path, arriving, {
+        signal,
+        // iOS's background session outlives the app, and would wait for any connection.
+        sessionType: 'foreground',
+        onProgress: ({ bytesWritten }) => {
+          if (bytesWritten <= CHUNK_BYTES) return;
+          task.cancel();
+          reject(new DownloadProblem({ kind: 'badChunk' }));
+        },
+      });
+      task.downloadAsync().then(resolve, reject);
     });
-    await task.downloadAsync();
     if (signal.aborted) return;
     arriving.moveSync(new File(createFolder(folder), `${chunk}.bin`), { overwrite: true });
   },
