@@ -13,8 +13,6 @@ const POINTS = 100;
 const LEAST_SPAN_M = 100;
 const PLOT_HEIGHT = 84;
 const AXIS_WIDTH = 50;
-/** The chart library leaves this much above its plot. */
-const CHART_HEADROOM = 10;
 const PLOT_TOP = 26;
 const TICK_WIDTH = 56;
 const MARK_SIZE = 10;
@@ -79,6 +77,7 @@ export const HeightProfile = memo(function HeightProfile({ plan }: { plan: Plan 
           initialSpacing={0}
           endSpacing={0}
           yAxisLabelWidth={0}
+          yAxisExtraHeight={PLOT_TOP}
           maxValue={step * sections}
           noOfSections={sections}
           thickness={2}
@@ -139,7 +138,7 @@ const styles = StyleSheet.create({
   chart: {
     position: 'absolute',
     left: AXIS_WIDTH,
-    top: PLOT_TOP - CHART_HEADROOM,
+    top: 0,
     pointerEvents: 'none',
   },
   text: {

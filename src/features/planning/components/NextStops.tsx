@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { useSettings } from '@features/settings';
-import { ActionButton } from '@shared/components';
-import { palette, space } from '@shared/design';
+import { commonStyles, Glyph } from '@shared/components';
+import { palette, radius, size, space } from '@shared/design';
 import { formatRange } from '@shared/units';
 import type { RecommendedWaypoint } from '@region';
 import type { Suggestion } from '../rules/suggestions';
@@ -21,20 +22,25 @@ export const NextStops = memo(function NextStops({ suggestions, onPick }: NextSt
       // A new end of the route starts the row again from its best suggestion.
       key={suggestions[0]?.place.id}
       horizontal
+      role="group"
       aria-label="Recommended waypoints"
       contentContainerStyle={styles.row}
     >
       {suggestions.map(({ place, distanceM }) => (
-        <ActionButton
+        <Pressable
           key={place.id}
-          look="plain"
-          colour={palette.greenDark}
-          icon={PLACE_ICONS[place.kind]}
-          label={`${place.name} · ${formatRange(distanceM, units)}`}
-          accessibilityLabel={`Add ${place.name}, ${formatRange(distanceM, units)} away`}
-          style={styles.stop}
+          role="button"
+          aria-label={`Add ${place.name}, ${formatRange(distanceM, units)} away`}
+          style={({ pressed }) => [commonStyles.row, styles.stop, pressed && commonStyles.pressed]}
           onPress={() => onPick(place)}
-        />
+        >
+          <Glyph name={PLACE_ICONS[place.kind]} size={18} color={palette.greenDark} />
+          <View>
+            <Text variant="titleSmall">{place.name}</Text>
+            <Text variant="bodySmall">{formatRange(distanceM, units)} away</Text>
+          </View>
+          <Glyph name="plus" size={18} color={palette.greenDark} />
+        </Pressable>
       ))}
     </ScrollView>
   );
@@ -42,5 +48,10 @@ export const NextStops = memo(function NextStops({ suggestions, onPick }: NextSt
 
 const styles = StyleSheet.create({
   row: { gap: space.sm, paddingHorizontal: space.lg },
-  stop: { backgroundColor: palette.greenTint },
+  stop: {
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+    borderRadius: radius.lg,
+    backgroundColor: palette.greenTint,
+  },
 });

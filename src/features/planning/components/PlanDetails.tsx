@@ -85,8 +85,8 @@ export const PlanDetails = memo(function PlanDetails({
       </View>
       {suggestions.length > 0 && <NextStops suggestions={suggestions} onPick={pick} />}
       <View style={styles.inset}>
-        {planProblem(charted) === null && <HeightProfile plan={charted} />}
         <ScrambleOffers plan={plan} />
+        {planProblem(charted) === null && <HeightProfile plan={charted} />}
       </View>
       <View style={styles.stops}>
         <StopList plan={plan} scroller={scroller} />

@@ -1,9 +1,9 @@
 import { memo, useDeferredValue } from 'react';
-import { ActionButton, attempt, Callout } from '@shared/components';
+import { ActionButton, Callout } from '@shared/components';
 import { palette } from '@shared/design';
 import { planProblem, type Plan } from '@walking';
 import { scrambleOffer } from '../rules/scrambleOffer';
-import { insertAfter } from '../services/planEdits.service';
+import { insertAfter, tryEdit } from '../services/planEdits.service';
 
 /** Names the scrambles that a plan takes, and any gap that stops it being saved. */
 export const PlanWarnings = memo(function PlanWarnings({ plan }: { plan: Plan }) {
@@ -28,31 +28,25 @@ export const PlanWarnings = memo(function PlanWarnings({ plan }: { plan: Plan })
 export const ScrambleOffers = memo(function ScrambleOffers({ plan: current }: { plan: Plan }) {
   // Finding them is a second search, which need not hold up drawing the edit.
   const plan = useDeferredValue(current);
-  return plan.legs.map((leg, i) => {
-    const offer = leg && scrambleOffer(plan.region.network, leg);
-    if (!offer) return null;
-    const { name, reason } = offer.scramble;
-    return (
-      <Callout
-        key={i}
-        tone="info"
-        title={`Leg ${i + 1} to ${i + 2} goes round ${name}`}
-        message={reason}
-      >
-        <ActionButton
-          look="outlined"
-          colour={palette.blue}
-          label="Take the scramble"
-          accessibilityLabel={`Take the scramble, ${name}`}
-          disabled={plan !== current}
-          onPress={() =>
-            void attempt(
-              () => insertAfter(plan.region, i, offer.waypoint),
-              'That scramble could not be added.',
-            )
-          }
-        />
-      </Callout>
-    );
+  const { region, legs, waypoints } = plan;
+  const offers = legs.flatMap((leg, index) => {
+    const offer = leg && scrambleOffer(region.network, leg);
+    return offer ? { ...offer, index } : [];
   });
+  return [...new Set(offers.map(({ scramble }) => scramble))].map(({ name, reason }) => (
+    <Callout key={name} tone="info" title={`Goes round a scramble: ${name}`} message={reason}>
+      {offers
+        .filter(({ scramble }) => scramble.name === name)
+        .map(({ index, waypoint }) => (
+          <ActionButton
+            key={index}
+            look="outlined"
+            colour={palette.blue}
+            label={`Take it to ${waypoints[index + 1].label}`}
+            disabled={plan !== current}
+            onPress={() => void tryEdit(() => insertAfter(region, index, waypoint))}
+          />
+        ))}
+    </Callout>
+  ));
 });

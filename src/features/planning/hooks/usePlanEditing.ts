@@ -1,16 +1,10 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { FellMapHandle } from '@features/map';
 import type { Region } from '@region';
-import { attempt } from '@shared/components';
 import type { PlannerRequest } from '@shared/screens';
 import { planBounds } from '../rules/planBounds';
-import { answerRequest } from '../services/planEdits.service';
+import { answerRequest, tryEdit } from '../services/planEdits.service';
 import { planOf, usePlanner } from '../store/planner.store';
-
-/** Makes an edit, and tells the walker if it is refused. */
-export function tryEdit(edit: () => unknown): Promise<boolean> {
-  return attempt(edit, 'That change could not be made.');
-}
 
 /** Edits that come from off the map, after which the map must move to show the route. */
 export function usePlanEditing(

@@ -13,7 +13,7 @@ import { PlanDetails } from '../components/PlanDetails';
 import { PlanPanel, type PanelSize } from '../components/PlanPanel';
 import { PlanToolbar, TOOLBAR_HEIGHT } from '../components/PlanToolbar';
 import { SavePlanPrompt } from '../components/SavePlanPrompt';
-import { tryEdit, usePlanEditing } from '../hooks/usePlanEditing';
+import { usePlanEditing } from '../hooks/usePlanEditing';
 import { usePlanOverlays } from '../hooks/usePlanOverlays';
 import { planBounds } from '../rules/planBounds';
 import { suggestWaypoints } from '../rules/suggestions';
@@ -22,6 +22,7 @@ import {
   appendNearest,
   appendPlace,
   appendRecommended,
+  tryEdit,
 } from '../services/planEdits.service';
 import { planOf, usePlanner } from '../store/planner.store';
 

@@ -1,12 +1,17 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { savedRoute } from '@features/routes';
 import type { RecommendedWaypoint, Region, StartPoint } from '@region';
-import { ask } from '@shared/components';
+import { ask, attempt } from '@shared/components';
 import type { GridPoint } from '@shared/geo';
 import type { PlannerRequest } from '@shared/screens';
 import { PlanRefusal, waypointAtPlace, waypointNear, type Waypoint } from '@walking';
 import { editWaypoints, replaceDraft, usePlanner } from '../store/planner.store';
 import type { Draft } from '../types';
+
+/** Makes an edit, and tells the walker if it is refused. */
+export function tryEdit(edit: () => unknown): Promise<boolean> {
+  return attempt(edit, 'That change could not be made.');
+}
 
 function append(region: Region, waypoint: Waypoint): void {
   editWaypoints(region, (waypoints) => [...waypoints, waypoint]);
