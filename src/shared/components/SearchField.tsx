@@ -16,6 +16,7 @@ export const SearchField = memo(function SearchField({ label, query, onChange }:
     <View style={styles.field}>
       <Glyph name="magnify" color={palette.inkSoft} />
       <TextInput
+        role="searchbox"
         aria-label={label}
         placeholder={label}
         placeholderTextColor={palette.inkSoft}

@@ -1,0 +1,108 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { memo, useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFix } from '@features/location';
+import { mapCentre } from '@features/map';
+import { RegionGate } from '@features/offline';
+import { useSettings } from '@features/settings';
+import type { Region } from '@region';
+import { Callout, commonStyles } from '@shared/components';
+import { StepSlider } from '@shared/components/StepSlider';
+import { space } from '@shared/design';
+import { gridReference, toGrid, toLatLon } from '@shared/geo';
+import type { StackProps } from '@shared/screens';
+import { formatDistance } from '@shared/units';
+import { DialOrPrompt } from '../components/DialOrPrompt';
+import { SightingPrompt } from '../components/SightingPrompt';
+import { SightingRow } from '../components/SightingRow';
+import { RADIUS_KM, sightSummits, type Sighting } from '../rules/sightings';
+
+const SummitCompass = memo(function SummitCompass({ region }: { region: Region }) {
+  const navigation = useNavigation<StackProps<'Compass'>['navigation']>();
+  const units = useSettings((settings) => settings.units);
+  const { bottom } = useSafeAreaInsets();
+  const fix = useFix(useIsFocused());
+  const [radiusKm, setRadiusKm] = useState<number>(RADIUS_KM.usual);
+  const [opened, setOpened] = useState<Sighting | null>(null);
+
+  const { lat, lon } = fix ?? toLatLon(mapCentre(region));
+  const sightings = useMemo(
+    () => sightSummits(region.summits, { lat, lon }, radiusKm * 1000),
+    [region, lat, lon, radiusKm],
+  );
+  const radius = formatDistance(radiusKm * 1000, units);
+  const count = sightings.length === 1 ? '1 summit' : `${sightings.length || 'No'} summits`;
+
+  const showOnMap = ({ summit: { x, y } }: Sighting): void => {
+    setOpened(null);
+    navigation.popTo('Tabs', { screen: 'Map', params: { show: { x, y } } });
+  };
+
+  const header = (
+    <View style={styles.header}>
+      {region.about.sample && <Callout tone="warning" message="Sample data, not for navigation" />}
+      <DialOrPrompt sightings={sightings} onPress={setOpened} />
+      {!fix && (
+        <Callout
+          tone="info"
+          message={`There is no fix, so bearings are from the map centre, ${gridReference(toGrid({ lat, lon }), 6)}.`}
+        />
+      )}
+      <View>
+        <Text role="heading" variant="titleMedium">
+          {count} within {radius}
+        </Text>
+        <StepSlider
+          name="radius"
+          value={radiusKm}
+          valueText={radius}
+          least={RADIUS_KM.least}
+          most={RADIUS_KM.most}
+          step={1}
+          onChange={setRadiusKm}
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <>
+      <FlatList
+        data={sightings}
+        keyExtractor={({ summit }) => summit.id}
+        renderItem={({ item }) => <SightingRow sighting={item} units={units} onPress={setOpened} />}
+        windowSize={5}
+        contentContainerStyle={[
+          commonStyles.column,
+          { gap: space.sm, paddingBottom: bottom + space.lg },
+        ]}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <Text variant="bodyLarge" style={commonStyles.softText}>
+            {radiusKm < RADIUS_KM.most
+              ? 'Widen the radius to see more.'
+              : 'None of the fells on the map is this near.'}
+          </Text>
+        }
+      />
+      {opened && (
+        <SightingPrompt
+          sighting={opened}
+          units={units}
+          onShowOnMap={() => showOnMap(opened)}
+          onClose={() => setOpened(null)}
+        />
+      )}
+    </>
+  );
+});
+
+export function CompassScreen() {
+  return <RegionGate>{(region) => <SummitCompass region={region} />}</RegionGate>;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md },
+});
