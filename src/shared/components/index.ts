@@ -1,6 +1,7 @@
 export * from './ActionButton';
 export * from './BlankSlate';
 export * from './Callout';
+export * from './ChoiceRow';
 export * from './commonStyles';
 export * from './FigureRow';
 export * from './Glyph';
@@ -8,5 +9,7 @@ export * from './GlyphButton';
 export * from './MessageHost';
 export { ask, attempt, toast } from './messages';
 export * from './Prompt';
+export * from './SearchField';
+export * from './StepSlider';
 export * from './SwitchRow';
 export * from './Tag';
