@@ -17,6 +17,14 @@ const ALLOWED = /^(yes|designated|permissive|official|destination)$/;
 const FORBIDDEN = /^(no|private|permit|customers|military|discouraged|use_sidepath)$/;
 const RIGHT_OF_WAY = /public_footpath|public_bridleway|byway/;
 
+/** Tidal, a via ferrata, or graded as a climb. */
+export const isTaggedDangerous = (tags: Tags): boolean =>
+  tags.tidal === 'yes' ||
+  tags.ford === 'tidal' ||
+  tags.highway === 'via_ferrata' ||
+  tags.via_ferrata_scale !== undefined ||
+  /^(demanding|difficult)_alpine_hiking$/.test(tags.sac_scale ?? '');
+
 export function wayKind(tags: Tags): WayKind {
   const kind = KINDS.find(([pattern]) => pattern.test(tags.highway ?? ''))?.[1] ?? 'closed';
   const isOpenOnFoot = ALLOWED.test(tags.foot ?? '') || RIGHT_OF_WAY.test(tags.designation ?? '');
@@ -24,10 +32,7 @@ export function wayKind(tags: Tags): WayKind {
     FORBIDDEN.test(tags.foot ?? '') ||
     (FORBIDDEN.test(tags.access ?? '') && !isOpenOnFoot) ||
     tags.motorroad === 'yes' ||
-    tags.tidal === 'yes' ||
-    tags.ford === 'tidal' ||
-    tags.via_ferrata_scale !== undefined ||
-    /^(demanding|difficult)_alpine_hiking$/.test(tags.sac_scale ?? '') ||
+    isTaggedDangerous(tags) ||
     /^(drive-through|emergency_access|slipway)$/.test(tags.service ?? '');
   if (isClosed) return 'closed';
   if (kind !== 'street') return kind;

@@ -8,8 +8,8 @@ import { evenSteps, LineIndex, pointsAlong } from './lines';
 import type { RulingIndex } from './rulings';
 import type { Ruling, Stretch } from './types';
 
-/** 36°, about the steepest that loose stone lies. */
-const STEEP_GRADE = 0.72;
+/** 35°, about the steepest that loose stone lies. */
+const STEEP_GRADE = 0.7;
 const STEEP_OVER_M = 50;
 const STEP_M = 10;
 /** Ground this low is under the sea at high tide, or next to it. */
@@ -60,8 +60,10 @@ function sampleRun(run: Heading<Stretch>[], terrain: HeightGrid): Sample[] {
   for (let first = 0, last = 0; first < samples.length; first++) {
     const spanM = (): number => samples[last].alongM - samples[first].alongM;
     while (last < samples.length - 1 && spanM() < STEEP_OVER_M) last++;
-    const riseM = Math.abs(samples[last].heightM - samples[first].heightM);
-    const grade = riseM / Math.max(spanM(), STEEP_OVER_M);
+    const [before, after] = [samples[Math.max(last - 1, first)], samples[last]];
+    const excess = Math.max(spanM() - STEEP_OVER_M, 0) / (after.alongM - before.alongM) || 0;
+    const endM = after.heightM - (after.heightM - before.heightM) * excess;
+    const grade = Math.abs(endM - samples[first].heightM) / STEEP_OVER_M;
     for (let i = first; i <= last; i++) samples[i].grade = Math.max(samples[i].grade, grade);
   }
   return samples;

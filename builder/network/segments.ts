@@ -1,14 +1,18 @@
+import simplify from 'simplify-js';
 import { MAX_SEGMENT_M, type Scramble } from '@region';
 import { lineLength, type GridLine } from '@shared/geo';
 import { isOffTheGround } from './access';
 import { endKeys, joinRuns, runLine } from './graph';
-import { cutLine, evenSteps, reversed } from './lines';
+import { cutLine, evenSteps, reversed, vertex } from './lines';
 import type { Stretch } from './types';
 
 /** Leaves room for a cut's rounding to the decimetre. */
 const LONGEST_CUT_M = MAX_SEGMENT_M - 0.5;
 /** The terrain grid cannot see what a shorter bridge or tunnel passes. */
 const SHORTEST_SPAN_M = 20;
+
+/** Bends smaller than this are within the accuracy of the mapping. */
+const LEAST_BEND_M = 1;
 
 /** A segment before it has heights. */
 export interface FlatSegment {
@@ -19,9 +23,14 @@ export interface FlatSegment {
   isSpan: boolean;
 }
 
+function simplified(line: GridLine): GridLine {
+  const points = Array.from({ length: line.length / 2 }, (_, i) => vertex(line, i * 2));
+  return simplify(points, LEAST_BEND_M, true).flatMap(({ x, y }) => [x, y]);
+}
+
 function cutEvenly(way: FlatSegment): FlatSegment[] {
   const [start, end] = endKeys(way);
-  const line = start > end ? reversed(way.line) : way.line;
+  const line = simplified(start > end ? reversed(way.line) : way.line);
   // A walker chooses a scramble by a node inside it, and a ring needs nodes to be followed.
   const fewest = start === end ? 3 : way.scramble ? 2 : 1;
   const stepsM = evenSteps(line, Math.min(LONGEST_CUT_M, lineLength(line) / fewest + 1e-6));

@@ -1,37 +1,23 @@
 import FlatQueue from 'flatqueue';
-import { isWithin, lineLength, type GridPoint } from '@shared/geo';
-import type { Sources } from '../types';
+import { lineLength } from '@shared/geo';
 import { wayKind, type WayKind } from './access';
 import { deadEnds, edgesByKey, endKeys, farKey } from './graph';
-import { LineIndex, vertex } from './lines';
+import { vertex } from './lines';
+import type { Park } from './park';
 import type { Stretch } from './types';
 
-/** How far the network runs on outside the park, to take in the villages where walks start. */
-const PARK_EDGE_M = 1500;
 const LONGEST_STREET_LINK_M = 2500;
 /** About eight minutes on the verge. */
 export const LONGEST_FAST_ROAD_LINK_M = 650;
 const LONGEST_DRIVEWAY_LINK_M = 1000;
 
-/** Tests for the park and its edge. With no outline in the source, the whole region counts. */
-function parkTest({ areas, bounds }: Sources): (point: GridPoint) => boolean {
-  const centre = { x: (bounds.minX + bounds.maxX) / 2, y: (bounds.minY + bounds.maxY) / 2 };
-  const park = areas
-    .filter(({ tags }) => tags.boundary === 'national_park' || tags.designation === 'national_park')
-    .map(({ rings }) => new LineIndex([{ line: rings[0] }]))
-    .find((outline) => outline.encloses(centre));
-  return (point) =>
-    isWithin(point, bounds) && (!park || park.encloses(point) || park.isNear(point, PARK_EDGE_M));
-}
-
 /** The stretches that a walker may use, in the park and its edge. */
-export function openStretches(stretches: readonly Stretch[], sources: Sources): Stretch[] {
-  const isInPark = parkTest(sources);
+export function openStretches(stretches: readonly Stretch[], park: Park): Stretch[] {
   return stretches.filter(
     ({ tags, line }) =>
       wayKind(tags) !== 'closed' &&
-      isInPark(vertex(line, 0)) &&
-      isInPark(vertex(line, line.length - 2)),
+      park.holdsWithEdge(vertex(line, 0)) &&
+      park.holdsWithEdge(vertex(line, line.length - 2)),
   );
 }
 
