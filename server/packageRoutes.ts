@@ -3,11 +3,12 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { MANIFEST_URL, manifestSchema } from '@region/manifest';
+import { CHUNK_BYTES, MANIFEST_URL, manifestSchema } from '@region/manifest';
 import { chunkFile, manifestFile, readManifest } from '../tools/packageFolder';
 import { refuse } from './refuse';
 
-const FOR_EVER = { maxAge: '1y', immutable: true };
+// `highWaterMark` reads a chunk from the disk in one go, and not in eight.
+const FOR_EVER = { maxAge: '1y', immutable: true, highWaterMark: CHUNK_BYTES };
 const ALWAYS_REVALIDATE = { maxAge: 0 };
 
 const chunkRequestSchema = z.object({
