@@ -6,3 +6,15 @@ export { Network, type Stride } from './network/network';
 export * from './places';
 export { openRegion, type Region } from './region';
 export type { Terrain } from './terrain';
+export {
+  CRAG_FACE_M,
+  LAYERS,
+  levelFor,
+  LEVELS,
+  OVERHANG_UNITS,
+  TILE_UNITS,
+  tileRange,
+  type Caption,
+  type Layer,
+} from './tiles/layout';
+export type { Picture, Tile, Tiles } from './tiles/tiles';

@@ -3,6 +3,7 @@ import { Sections } from './container';
 import { Network } from './network/network';
 import { placesSchema, type Places } from './places';
 import { openTerrain, type Terrain } from './terrain';
+import { openTiles, type Tiles } from './tiles/tiles';
 
 /** An open package. It is read-only, and a new package is a new object. */
 export interface Region extends Places {
@@ -10,16 +11,19 @@ export interface Region extends Places {
   about: RegionAbout;
   network: Network;
   terrain: Terrain;
+  tiles: Tiles;
 }
 
 /** Opens a whole package in place, or throws `PackageFormatError`. */
 export function openRegion(bytes: Uint8Array, version: string): Region {
   const sections = new Sections(bytes);
+  const about = sections.json('about', aboutSchema);
   return {
     version,
-    about: sections.json('about', aboutSchema),
+    about,
     network: new Network(sections),
     terrain: openTerrain(sections),
+    tiles: openTiles(sections, about.bounds),
     ...sections.json('places', placesSchema),
   };
 }

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import type { Region, StartPoint, Summit } from '@region';
 import type { GlyphName } from '@shared/components';
 import type { GridBounds, GridLine, GridPoint } from '@shared/geo';
+import type { Camera } from './rules/camera';
 
 export interface MapLine {
   /** `track` is where the walker has been; `straight` is a dashed line that follows no path. */
@@ -36,7 +37,7 @@ export interface FellMapProps {
   lines?: readonly MapLine[];
   /** Where two would overlap, a waypoint or else the earlier one is drawn. */
   markers?: readonly MapMarker[];
-  /** Keeps the walker's position centred. A pan calls `onFollowChange(false)`. */
+  /** Keeps the walker's position centred. A pan calls `onFollowChange(false)`, and "Locate me" `(true)`. */
   follow?: boolean;
   onFollowChange?: (follow: boolean) => void;
   onMarkerPress?: (id: string) => void;
@@ -46,4 +47,10 @@ export interface FellMapProps {
   onLongPress?: (point: GridPoint) => void;
   /** More buttons for the right-hand stack, which always has zoom and "Locate me". */
   buttons?: ReactNode;
+  /** A main button for the bottom left corner, above the scale bar. */
+  corner?: ReactNode;
+  /** Rings a point, such as a search result. */
+  highlight?: GridPoint | null;
+  /** Called with the camera each time that the map comes to rest. */
+  onRest?: (camera: Camera) => void;
 }

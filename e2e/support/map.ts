@@ -1,0 +1,145 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { Page } from 'playwright-core';
+import type { Region } from '@region';
+import type { GridPoint } from '@shared/geo';
+
+/** A position in the window, in CSS pixels. */
+export interface Pixel {
+  x: number;
+  y: number;
+}
+
+const HOLD_MS = 700;
+/** Longer than a glide, the wait for rest and the fade of a new sheet. */
+const QUIET_MS = 400;
+
+/** Finds, watches and touches whichever map is in front. */
+export function mapOn(page: Page, region: Pick<Region, 'about'>) {
+  const { minX, minY, maxX, maxY } = region.about.bounds;
+  // Screens behind the one in front stay in the page, marked as hidden.
+  const front = page.locator('[data-testid="map-room"]:visible:not([aria-hidden="true"] *)');
+  const surface = front.getByTestId('fell-map');
+  const session = page.context().newCDPSession(page);
+
+  /** The overview picture spans the region, so where it lies says where the camera is. */
+  async function projection() {
+    const box = await surface.getByTestId('map-overview').evaluate((picture) => {
+      const { left, top, width, height } = picture.getBoundingClientRect();
+      return { x: left + width / 2, y: top + height / 2, width };
+    });
+    const scale = (maxX - minX) / box.width;
+    return {
+      scale,
+      west: (minX + maxX) / 2 - box.x * scale,
+      north: (minY + maxY) / 2 + box.y * scale,
+    };
+  }
+
+  async function touch(type: 'touchStart' | 'touchMove' | 'touchEnd', fingers: Pixel[] = []) {
+    const touchPoints = fingers.map((finger, id) => ({ ...finger, id }));
+    await (await session).send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+
+  /** Puts fingers down and moves them, and leaves them there. */
+  async function drag(from: Pixel[], to: Pixel[], steps = 12) {
+    await touch('touchStart', from);
+    for (let step = 1; step <= steps; step++) {
+      const between = (a: number, b: number): number => a + ((b - a) * step) / steps;
+      await touch(
+        'touchMove',
+        from.map(({ x, y }, i) => ({ x: between(x, to[i].x), y: between(y, to[i].y) })),
+      );
+    }
+  }
+
+  /** Waits until the map has stopped moving and is drawn. */
+  async function settle() {
+    await surface.getByTestId('map-ground').first().waitFor({ state: 'attached' });
+    for (let before = await projection(); ;) {
+      await page.waitForTimeout(QUIET_MS);
+      const now = await projection();
+      if (isDeepStrictEqual(now, before)) return;
+      before = now;
+    }
+  }
+
+  /** Where a grid point is in the window. It may lie outside it, or under a panel. */
+  async function pixelOf({ x, y }: GridPoint): Promise<Pixel> {
+    const { scale, west, north } = await projection();
+    return { x: (x - west) / scale, y: (north - y) / scale };
+  }
+
+  async function pointAt({ x, y }: Pixel): Promise<GridPoint> {
+    const { scale, west, north } = await projection();
+    return { x: west + x * scale, y: north - y * scale };
+  }
+
+  /** The middle of the part of the map that no panel covers. */
+  async function middle(): Promise<Pixel> {
+    return front.getByTestId('map-margins').evaluate((margins) => {
+      const { left, top, width, height } = margins.getBoundingClientRect();
+      return { x: left + width / 2, y: top + height / 2 };
+    });
+  }
+
+  /** Drags with one finger, which stops before it lifts so that the map does not coast. */
+  async function pan(from: Pixel, to: Pixel) {
+    await drag([from], [to]);
+    await page.waitForTimeout(150);
+    await touch('touchEnd');
+    await settle();
+  }
+
+  /** Spreads two fingers about a pixel, or closes them for a factor under 1. */
+  async function pinch({ x, y }: Pixel, factor: number) {
+    const apart = (half: number): Pixel[] => [
+      { x: x - half, y },
+      { x: x + half, y },
+    ];
+    await drag(apart(50 / Math.sqrt(factor)), apart(50 * Math.sqrt(factor)), 24);
+    await touch('touchEnd');
+    await settle();
+  }
+
+  /** Pans until a grid point is within 40 pixels of the middle, or as near as the map will go. */
+  async function bringIntoView(point: GridPoint): Promise<Pixel> {
+    await settle();
+    const centre = await middle();
+    for (let last = Infinity; ;) {
+      const pixel = await pixelOf(point);
+      const away = Math.hypot(pixel.x - centre.x, pixel.y - centre.y);
+      if (away < 40 || away > last - 1) return pixel;
+      last = away;
+      const share = Math.min(1, 300 / away);
+      await pan(centre, {
+        x: centre.x - (pixel.x - centre.x) * share,
+        y: centre.y - (pixel.y - centre.y) * share,
+      });
+    }
+  }
+
+  /** Brings a grid point into view and holds a finger on it. */
+  async function longPress(point: GridPoint) {
+    await touch('touchStart', [await bringIntoView(point)]);
+    await page.waitForTimeout(HOLD_MS);
+    await touch('touchEnd');
+  }
+
+  /** In metres to a pixel. */
+  const scale = async (): Promise<number> => (await projection()).scale;
+
+  return {
+    surface,
+    settle,
+    scale,
+    middle,
+    pixelOf,
+    pointAt,
+    touch,
+    drag,
+    pan,
+    pinch,
+    bringIntoView,
+    longPress,
+  };
+}

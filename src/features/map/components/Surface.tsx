@@ -1,0 +1,43 @@
+import { useCallback, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { GridBounds } from '@shared/geo';
+import { placeCamera, readCamera, type LiveCamera } from '../hooks/useCamera';
+import { useMapGestures, type GestureListeners } from '../hooks/useMapGestures';
+import { useWheel, type WheelListener } from '../hooks/useWheel';
+import { zoomAbout, type Viewport } from '../rules/camera';
+import { layerStyles } from './layerStyles';
+
+interface SurfaceProps {
+  camera: LiveCamera;
+  viewport: Viewport;
+  bounds: GridBounds;
+  listeners: GestureListeners;
+  children: ReactNode;
+}
+
+/** The part of the map that fingers and a mouse move. */
+export function Surface({ camera, viewport, bounds, listeners, children }: SurfaceProps) {
+  const gesture = useMapGestures(camera, viewport, bounds, listeners);
+  const window = useRef<View>(null);
+  const { onSeize, onLift } = listeners;
+  const onTurn = useCallback<WheelListener>(
+    (factor, pixel) => {
+      onSeize('zoom');
+      onLift();
+      camera.isSteered.set(true);
+      placeCamera(camera, zoomAbout(readCamera(camera), bounds, viewport, factor, pixel));
+    },
+    [camera, viewport, bounds, onSeize, onLift],
+  );
+  useWheel(window, onTurn);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View testID="fell-map" collapsable={false} style={StyleSheet.absoluteFill}>
+        <View ref={window} style={layerStyles.window}>
+          {children}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,80 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import type { GridBounds } from '@shared/geo';
+import { confine, type Camera, type Viewport } from '../rules/camera';
+import { glideCamera, placeCamera, readCamera, type LiveCamera } from './useCamera';
+
+/** Says where the camera should be, given where it is bound for now and the room that it has. */
+export type Aim = (current: Camera, viewport: Viewport) => Camera;
+
+interface Aiming {
+  /** The aim holds if the map or its panels change size, until the walker takes over. */
+  aim: (at: Aim) => void;
+  /** Moves the camera once. */
+  nudge: (by: Aim) => void;
+  /** The walker has taken over. */
+  release: () => void;
+}
+
+/** A glide further than this many screens would show only ground that is not drawn. */
+const LONGEST_GLIDE = 1;
+const MOST_GLIDING_ZOOM = 4.5;
+
+function isNear(from: Camera, to: Camera, { width, height }: Viewport): boolean {
+  const scale = Math.max(from.scale, to.scale);
+  return (
+    scale / Math.min(from.scale, to.scale) < MOST_GLIDING_ZOOM &&
+    Math.abs(to.x - from.x) / scale < LONGEST_GLIDE * width &&
+    Math.abs(to.y - from.y) / scale < LONGEST_GLIDE * height
+  );
+}
+
+/** Moves the camera for the app. An aim that comes before the map is laid out waits for it. */
+export function useAim(
+  camera: LiveCamera,
+  viewport: Viewport | null,
+  region: GridBounds,
+  opening: Aim,
+  drawFor: (camera: Camera) => void,
+): Aiming {
+  const state = useRef({
+    first: opening as Aim | null,
+    held: opening as Aim | null,
+    // Where a glide will end, so that two quick taps on a zoom button add up.
+    bound: null as Camera | null,
+    move: (_: Aim): void => {},
+  });
+
+  useLayoutEffect(() => {
+    if (!viewport) return;
+    const now = state.current;
+    now.move = (at) => {
+      const from = now.first?.(readCamera(camera), viewport) ?? now.bound ?? readCamera(camera);
+      const to = confine(at(from, viewport), region, viewport);
+      if (!now.first && isNear(from, to, viewport)) {
+        glideCamera(camera, to);
+      } else {
+        camera.isSteered.set(false);
+        placeCamera(camera, to);
+        drawFor(to);
+      }
+      now.first = null;
+      now.bound = to;
+    };
+    if (now.held || now.first) now.move(now.held ?? ((current) => current));
+  }, [camera, viewport, region, drawFor]);
+
+  return {
+    aim: useCallback((at) => {
+      state.current.held = at;
+      state.current.move(at);
+    }, []),
+    nudge: useCallback((by) => {
+      state.current.held = null;
+      state.current.move(by);
+    }, []),
+    release: useCallback(() => {
+      state.current.held = null;
+      state.current.bound = null;
+    }, []),
+  };
+}

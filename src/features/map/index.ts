@@ -1,0 +1,6 @@
+export { FellMap } from './components/FellMap';
+export { SummitDetails } from './components/SummitDetails';
+export { WALKING_SCALE } from './rules/camera';
+export { MapScreen } from './screens/MapScreen';
+export { mapCentre, restoreMapView } from './store/homeView.store';
+export type * from './types';

@@ -1,0 +1,135 @@
+import { CRAG_FACE_M, levelFor, type Layer } from '@region';
+import { INKS } from './inks';
+
+/** A fill, or else a line. Sizes are in pixels. */
+export interface Pen {
+  fill?: string;
+  colour?: string;
+  width?: number;
+  opacity?: number;
+  dashes?: number[];
+  round?: boolean;
+}
+
+/** One pass of a pen over a layer. */
+export interface Stroke extends Pen {
+  layer: Layer;
+}
+
+/** A size for each band of scales, closest first. The last serves for the rest. */
+const by = (band: number, ...sizes: number[]): number => sizes[Math.min(band, sizes.length - 1)];
+
+function land(band: number, scale: number): Stroke[] {
+  const contour = { colour: INKS.contour };
+  return [
+    { layer: 'builtUp', fill: INKS.builtUp },
+    { layer: 'wood', fill: INKS.wood },
+    { layer: 'bog', fill: INKS.bog },
+    { layer: 'bogLines', colour: INKS.beck, width: 0.8, opacity: 0.6, dashes: [5, 4, 2, 6] },
+    { layer: 'contour', ...contour, width: by(band, 0.7, 0.5), opacity: by(band, 0.7, 0.6) },
+    {
+      layer: 'indexContour',
+      ...contour,
+      width: by(band, 1.4, 1.1, 0.7, 0.5),
+      opacity: by(band, 0.85, 0.8, 0.7, 0.55),
+    },
+    { layer: 'sea', fill: INKS.water },
+    { layer: 'sand', fill: INKS.sand },
+    { layer: 'beck', colour: INKS.beck, width: by(band, 1.2, 0.9, 0.6) },
+    { layer: 'river', colour: INKS.beck, width: by(band, 2.4, 1.8, 1.3, 1, 0.7) },
+    // The fill hides the inner half of this edge, and with it the cuts between tiles.
+    { layer: 'water', colour: INKS.beck, width: by(band, 2, 1.6, 1.4, 1), round: true },
+    { layer: 'water', fill: INKS.water },
+    {
+      layer: 'cragFace',
+      colour: INKS.rock,
+      width: CRAG_FACE_M / scale,
+      opacity: 0.8,
+      dashes: [1, 2.2],
+    },
+    { layer: 'crag', colour: INKS.rock, width: by(band, 1.3, 1, 0.7), opacity: 0.85 },
+    { layer: 'building', fill: INKS.building },
+  ];
+}
+
+function roads(band: number): Stroke[] {
+  const classes = [
+    ['lane', INKS.minorRoad, by(band, 2, 1.1)],
+    ['minorRoad', INKS.minorRoad, by(band, 3.6, 2.6, 1.8, 1.2, 0.7)],
+    ['secondaryRoad', INKS.secondaryRoad, by(band, 4.6, 3.4, 2.6, 1.8, 1.3, 0.9)],
+    ['mainRoad', INKS.mainRoad, by(band, 5.4, 4.2, 3.2, 2.4, 1.8, 1.3)],
+  ] as const;
+  const edge = { colour: INKS.roadEdge, opacity: by(band, 1, 1, 0.9, 0.7, 0.45), round: true };
+  return [
+    { layer: 'otherPath', colour: INKS.otherPath, width: 0.9, opacity: 0.75, dashes: [1.5, 3] },
+    ...classes.map(([layer, , width]) => ({
+      layer,
+      ...edge,
+      width: width + by(band, 1.5, 1.2, 1.1, 1, 0.8),
+    })),
+    ...classes.map(([layer, colour, width]) => ({ layer, colour, width, round: true })),
+    { layer: 'railway', colour: INKS.rock, width: by(band, 3, 2.6, 2.2, 1.2, 0.8) },
+    ...(band > 2
+      ? []
+      : [
+          {
+            layer: 'railway' as const,
+            colour: INKS.halo,
+            width: by(band, 1.6, 1.3, 1),
+            dashes: [7, 7],
+          },
+        ]),
+  ];
+}
+
+/** Each kind of path has its own pattern, so that none depends on colour. */
+function paths(band: number): Stroke[] {
+  const width = by(band, 2.1, 1.7, 1.25, 0.8);
+  const ink = { colour: INKS.path, width, opacity: by(band, 1, 1, 0.95, 0.75) };
+  const glow = { colour: INKS.halo, width: width + 1.8, opacity: 0.7 };
+  const dashes = (...lengths: number[]): number[] => lengths.map((length) => length * width);
+  const close: Stroke[] = [
+    { layer: 'bridleway', ...glow },
+    { layer: 'path', ...glow },
+    { layer: 'track', ...ink, width: width * 1.7 },
+    { layer: 'track', colour: INKS.halo, width: width * 0.75 },
+  ];
+  return [
+    ...(band < 2 ? close : [{ layer: 'track' as const, ...ink, width: width * 0.75 }]),
+    { layer: 'bridleway', ...ink, dashes: dashes(6, 1.8) },
+    { layer: 'path', ...ink, dashes: dashes(2.4, 1.4) },
+    { layer: 'scramble', colour: INKS.scramble, width: width * 3, round: true },
+    {
+      layer: 'scramble',
+      colour: INKS.name,
+      width: width * 1.35,
+      dashes: dashes(0.05, 2.3),
+      round: true,
+    },
+  ];
+}
+
+/** The finest level of tiles serves two bands, which meet at this scale. Each other serves one. */
+const CLOSE_SCALE = 5;
+
+/** How the map is drawn at a scale, bottom first. */
+export function strokesFor(scale: number): Stroke[] {
+  const band = scale < CLOSE_SCALE ? 0 : levelFor(scale) + 1;
+  return [...land(band, scale), ...roads(band), ...paths(band)];
+}
+
+/** A stroke as SVG attributes, in a drawing that is scaled by `unitPixels`. */
+export function strokeAttributes(stroke: Pen, unitPixels = 1) {
+  if (stroke.fill) return { fill: stroke.fill };
+  return {
+    fill: 'none',
+    stroke: stroke.colour,
+    strokeOpacity: stroke.opacity,
+    strokeWidth: (stroke.width ?? 1) / unitPixels,
+    strokeDasharray: stroke.dashes?.map((length) => length / unitPixels),
+    strokeLinecap: stroke.round ? ('round' as const) : ('butt' as const),
+    strokeLinejoin: stroke.round ? ('round' as const) : ('bevel' as const),
+  };
+}
+
+export const GRID_STROKE: Pen = { colour: INKS.grid, width: 0.7, opacity: 0.6 };
