@@ -8,10 +8,10 @@ import { isOnWater, type Water } from './waters';
 
 const SETTLEMENTS = ['town', 'village', 'hamlet'] as const;
 
-/** Rydal Water, the least of the named lakes, is 1.2 km from end to end. */
-const LEAST_LAKE_SPAN_M = 1100;
+/** Rydal Water, the least of the lakes, just passes. A river is long but not wide. */
+const LAKE = { leastLengthM: 1100, leastWidthM: 200 };
 const FLOWING = /^River |\b(Beck|Pool|Canal|Channel|Estuary|Docks?)$/;
-const STILL = /\b(Tarn|Water|Reservoir|Dam)\b/;
+const STILL = /^Tarn | (Tarn|Water|Reservoir)$/;
 
 function locality(kind: Locality['kind'], name: string, point: GridPoint): Locality {
   const { x, y } = toMetre(point);
@@ -32,10 +32,12 @@ function namedWater(water: Water, tarns: readonly WaypointRow[]): Locality[] {
   const listed = tarns.find((tarn) => isOnWater(tarn, water));
   const name = listed?.name ?? water.name;
   if (!name || FLOWING.test(name)) return [];
+  const widest = polylabel(water.rings, 5);
   const { minX, minY, maxX, maxY } = water.bounds;
-  const isLake = Math.hypot(maxX - minX, maxY - minY) >= LEAST_LAKE_SPAN_M && !/Tarn/.test(name);
+  const isLong = Math.hypot(maxX - minX, maxY - minY) >= LAKE.leastLengthM;
+  const isLake = isLong && widest.distance * 2 >= LAKE.leastWidthM && !name.includes('Tarn');
   if (!isLake && !listed && !STILL.test(name)) return [];
-  const [x, y] = polylabel(water.rings, 5);
+  const [x, y] = widest;
   return [locality(isLake ? 'lake' : 'tarn', name, { x, y })];
 }
 

@@ -13,8 +13,11 @@ function splitName(written: string): { plain: string; hints: string[] } {
 }
 
 function nearestName(hill: Hill, localities: readonly Locality[]): string[] {
-  const byDistance = [...localities].sort((a, b) => gridDistance(a, hill) - gridDistance(b, hill));
-  return byDistance.slice(0, 1).map(({ name }) => `near ${splitName(name).plain}`);
+  return localities
+    .filter(({ kind }) => kind !== 'hamlet' && kind !== 'tarn')
+    .sort((a, b) => gridDistance(a, hill) - gridDistance(b, hill))
+    .slice(0, 1)
+    .map(({ name }) => `near ${splitName(name).plain}`);
 }
 
 /**
@@ -46,7 +49,7 @@ export function spokenNames(
     if (keepsPlainName(hill)) return plain;
     const name =
       [...hints, ...nearestName(hill, localities)]
-        .map((hint) => `${plain} (${hint})`)
+        .map((hint) => (hint.startsWith(`${plain} `) ? hint : `${plain} (${hint})`))
         .find((candidate) => !taken.has(foldName(candidate))) ??
       `${plain} (${gridReference(hill, 8)})`;
     taken.add(foldName(name));

@@ -1,4 +1,5 @@
 import type { Locality, Summit } from '@region';
+import { gridDistance } from '@shared/geo';
 import type { Hill } from '../types';
 import { spokenNames } from './summitNames';
 import { REACH_M, toMetre, type Ground } from './walkNodes';
@@ -17,6 +18,17 @@ const MOST_BELOW_TOP_M = 30;
 const listOf = ({ classes }: Hill): Summit['list'] | undefined =>
   LISTS.find(([code]) => classes.includes(code))?.[1];
 
+/** A Marilyn this near to a fell on a walkers' list is only that fell's surveyed top. */
+const SAME_FELL_M = 1000;
+
+function isSecondTop(hill: Hill, hills: readonly Hill[]): boolean {
+  const isOnWalkersList = (other: Hill): boolean => (listOf(other) ?? 'other') !== 'other';
+  return (
+    !isOnWalkersList(hill) &&
+    hills.some((other) => isOnWalkersList(other) && gridDistance(hill, other) < SAME_FELL_M)
+  );
+}
+
 const fiveDecimals = (degrees: number): number => Number(degrees.toFixed(5));
 
 function nodeIdOf(hill: Hill, { network, nearestWalk }: Ground): string | undefined {
@@ -34,7 +46,7 @@ export function placeSummits(
 ): Summit[] {
   const listed = LISTS.flatMap(([, list]) =>
     hills
-      .filter((hill) => listOf(hill) === list)
+      .filter((hill) => listOf(hill) === list && !isSecondTop(hill, hills))
       .sort((a, b) => b.heightM - a.heightM || a.number - b.number)
       .map((hill) => ({ ...hill, list })),
   );

@@ -2,7 +2,7 @@ import type { Network } from '@region';
 import type { GridPoint } from '@shared/geo';
 
 /** How far a place may be from its node. */
-export const REACH_M = 600;
+export const REACH_M = 150;
 
 type NearestWalk = (point: GridPoint, withinM: number) => number | null;
 
