@@ -11,4 +11,4 @@ config.resolver.blockList = [
 // The server's address is written into the code, so cached code must not outlive it.
 config.cacheVersion = `${config.cacheVersion}:${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}`;
 
-module.exports = config;
+module.exports = require('./plugins/requireHttpsServer')(config);

@@ -43,3 +43,15 @@ export async function saveRoute(page: Page, name: string): Promise<void> {
   await button(page, 'Save').tap();
   await page.getByRole('heading', { name, exact: true }).waitFor();
 }
+
+/** Waits for a figure's number to pass a check, since fixes are stored before they are shown. */
+export async function waitForFigure(
+  page: Page,
+  label: string,
+  isRight: (value: number) => boolean,
+) {
+  for (let tries = 0; !isRight(numberIn(await figure(page, label))); tries++) {
+    if (tries === 150) throw new Error(`${label} stayed at ${await figure(page, label)}.`);
+    await page.waitForTimeout(200);
+  }
+}

@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { SAMPLE_FOLDER, sampleRegion } from '../test/regions';
+import { openPreview } from '../tools/preview';
+import {
+  addPlace,
+  button,
+  figure,
+  numberIn,
+  openTab,
+  planFromStart,
+  planRound,
+  saveRoute,
+} from './support/journey';
+import { mapOn } from './support/map';
+
+const OPEN_FELL = { x: 276000, y: 447500 };
+const TARN_PATH = { x: 279300, y: 446180 };
+
+async function openOffline(t, options = {}) {
+  const preview = await openPreview(SAMPLE_FOLDER, options);
+  t.after(async () => {
+    await preview.close();
+    assert.deepEqual(preview.errors, []);
+  });
+  await preview.install();
+  await preview.context.setOffline(true);
+  return { ...preview, map: mapOn(preview.page, sampleRegion()) };
+}
+
+const stop = (page, number, label = '') =>
+  page.getByRole('button', { name: `Remove waypoint ${number}, ${label}` });
+
+test('acceptance 2: offline, a start and two recommended waypoints give totals and a profile', async (t) => {
+  const { page, map } = await openOffline(t);
+  await planFromStart(page, 'Sampledale Head');
+  await map.bringIntoView(TARN_PATH);
+  await button(page, 'Add Mirage Tarn from the map').tap();
+  await stop(page, 2, 'Mirage Tarn').waitFor();
+  await button(page, /^Add Example Pike, .* away$/).tap();
+  await stop(page, 3, 'Example Pike').waitFor();
+  await page.getByRole('img', { name: /^Elevation profile/ }).waitFor();
+  assert.ok(numberIn(await figure(page, 'Distance')) > 3);
+  assert.ok(numberIn(await figure(page, 'Ascent')) > 300);
+  assert.match(await figure(page, 'Walking time'), /^\d h \d*[05] min$/);
+});
+
+test('acceptance 4: a long-press 500 m from any path adds nothing, and one on a path adds a waypoint', async (t) => {
+  const { page, map } = await openOffline(t);
+  await planFromStart(page, 'Sampledale Head');
+  await map.longPress(OPEN_FELL);
+  await page.getByText('Too far from a mapped path').waitFor();
+  assert.equal(await stop(page, 2).count(), 0);
+  await map.longPress(TARN_PATH);
+  await stop(page, 2).waitFor();
+});
+
+test('acceptance 5: a saved route, deleted with confirmation, leaves My Routes empty', async (t) => {
+  const { page } = await openOffline(t);
+  const emptyState = page.getByText('No routes yet – pick a starting point to plan one.');
+  await openTab(page, 'Routes');
+  await emptyState.waitFor();
+  await planRound(page, 'Sampledale Head', ['Mirage Tarn']);
+  await saveRoute(page, 'Test loop');
+  await button(page, 'More for Test loop').tap();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Share GPX').tap(),
+  ]);
+  assert.equal(download.suggestedFilename(), 'Test-loop.gpx');
+  assert.match(readFileSync(await download.path(), 'utf8'), /<trk><name>Test loop<\/name>/);
+
+  await button(page, 'More for Test loop').tap();
+  await button(page, 'Delete').tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).tap();
+  await emptyState.waitFor();
+});
+
+test('a finger drags a waypoint to a new place, and the plan outlives a reload', async (t) => {
+  const { page, map, context } = await openOffline(t);
+  await planFromStart(page, 'Sampledale Head');
+  for (const place of ['Fable Fell', 'Mirage Tarn']) await addPlace(page, place);
+  await button(page, 'Show more of the plan').tap();
+  await stop(page, 3).tap({ trial: true });
+  const centreOf = async (number) => {
+    const { x, y, width, height } = await page.getByTestId(`drag-${number}`).boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  };
+  const [from, to] = [await centreOf(3), await centreOf(2)];
+  await map.touch('touchStart', [from]);
+  for (let step = 0; step <= 12; step++) {
+    await page.waitForTimeout(step === 0 ? 400 : 40);
+    await map.touch('touchMove', [{ x: from.x, y: from.y + ((to.y - from.y) * step) / 12 }]);
+  }
+  await page.waitForTimeout(400);
+  await map.touch('touchEnd');
+  await stop(page, 2, 'Mirage Tarn').waitFor();
+
+  await context.setOffline(false);
+  await page.reload();
+  await openTab(page, 'Planner');
+  await stop(page, 3, 'Fable Fell').waitFor();
+});
+
+test('in a desktop window, holding the mouse on a path adds a waypoint', async (t) => {
+  const desktop = {
+    viewport: { width: 1280, height: 800 },
+    deviceScaleFactor: 1,
+    hasTouch: false,
+    isMobile: false,
+  };
+  const { page, map } = await openOffline(t, desktop);
+  await page.getByRole('tab', { name: 'Planner' }).click();
+  await map.settle();
+  const { x, y } = await map.pixelOf(TARN_PATH);
+  await page.mouse.click(x, y, { delay: 800 });
+  await stop(page, 1).waitFor();
+});
