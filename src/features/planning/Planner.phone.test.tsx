@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { shareAsync } from 'expo-sharing';
 import { File } from 'expo-file-system';
@@ -7,7 +7,7 @@ import { changeSettings } from '@features/settings';
 import { database } from '@shared/database';
 import { beforeEachStatement } from '../../../test/expoSqlite';
 import { installPackage } from '../../../test/phone/installPackage';
-import { App } from '../../shell/App';
+import { launchApp, openTab, tap } from '../../../test/phone/screens';
 import { finishDraft, usePlanner } from './store/planner.store';
 
 jest.mock('expo-haptics', () => ({
@@ -24,13 +24,6 @@ const PHANTOM_EDGE = { x: 278400, y: 447100 };
 const UNJOINED_PATH = { x: 284000, y: 449000 };
 const OPEN_FELL = { x: 276000, y: 447500 };
 
-// The last match is the one in front, where a dialog is open.
-const frontButton = async (name) => (await screen.findAllByRole('button', { name })).at(-1);
-const tap = async (name) => {
-  const button = await frontButton(name);
-  await act(async () => fireEvent.press(button));
-};
-const openTab = (name) => act(async () => fireEvent.press(screen.getByLabelText(name)));
 const stops = () =>
   screen
     .queryAllByLabelText(/^Remove waypoint/)
@@ -47,8 +40,7 @@ async function longPress(...points) {
 }
 
 async function launch() {
-  render(<App />);
-  await screen.findByLabelText('Planner', {}, { timeout: 20_000 });
+  await launchApp();
   await openTab('Planner');
 }
 
@@ -165,7 +157,7 @@ test('a plan in progress comes back after a kill', async () => {
 test('a double tap on Save makes one route', async () => {
   await longPress(CAR_PARK, TARN);
   await tap('Save route');
-  const save = await frontButton('Save');
+  const save = screen.getByLabelText('Save');
   await act(async () => {
     fireEvent.press(save);
     fireEvent.press(save);
