@@ -90,6 +90,13 @@ test('one caller is limited by the minute, whatever address it claims', async (t
   assert.equal((await post(REPORT, { remoteAddress: '192.0.2.1' })).statusCode, 204);
 });
 
+test('the addresses of one IPv6 network share a limit', async (t) => {
+  const { post } = await serve(t);
+  const from = (host) => post(REPORT, { remoteAddress: `2001:db8::${host}` });
+  for (let sent = 1; sent <= MAX_REPORTS_PER_MINUTE; sent++) await from(sent);
+  assert.equal((await from('ffff')).statusCode, 429);
+});
+
 test('behind a trusted proxy, each caller has its own limit', async (t) => {
   const { post } = await serve(t, { trustedProxies: '127.0.0.1' });
   const from = (address) => post(REPORT, { headers: { 'x-forwarded-for': address } });

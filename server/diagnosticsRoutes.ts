@@ -1,5 +1,5 @@
 import { createHmac, randomBytes } from 'node:crypto';
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import { DIAGNOSTICS_URL, diagnosticReportSchema } from '@shared/diagnosticReport';
 import { refuse } from './refuse';
@@ -17,7 +17,10 @@ export async function diagnosticsRoutes(
   await server.register(rateLimit, {
     max: MAX_REPORTS_PER_MINUTE,
     timeWindow: '1 minute',
-    keyGenerator: ({ ip }) => createHmac('sha256', key).update(String(ip)).digest('base64'),
+    keyGenerator: ({ ip }) =>
+      createHmac('sha256', key)
+        .update(normalizeIP(ip ?? ''))
+        .digest('base64'),
   });
   server.removeContentTypeParser('text/plain');
 

@@ -1,5 +1,6 @@
 // Stands in for expo-file-system, over a real temporary folder. It fails where the package's
 // Kotlin or Swift does, and where those differ it follows the preset's platform.
+import { Buffer } from 'node:buffer';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';

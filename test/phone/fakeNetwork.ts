@@ -1,4 +1,5 @@
 // Stands in for expo-network, for expo/fetch and for our server, which serves a package folder.
+import { Buffer } from 'node:buffer';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 

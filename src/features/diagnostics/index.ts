@@ -1,4 +1,3 @@
-export type { DiagnosticEvent } from '@shared/diagnosticReport';
 export { CrashScreenBoundary } from './components/CrashScreenBoundary';
 export { DiagnosticsSettings } from './components/DiagnosticsSettings';
 export { DiagnosticsSwitch } from './components/DiagnosticsSwitch';

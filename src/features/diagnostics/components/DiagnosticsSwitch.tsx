@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { changeSettings, useSettings } from '@features/settings';
-import { SwitchRow } from '@shared/components/SwitchRow';
+import { SwitchRow } from '@shared/components';
 import { noteNoticeSeen } from '../services/sending.service';
 
 function choose(diagnostics: boolean): void {

@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { CHUNK_BYTES } from '@region';
-import { ActionButton, attempt, Callout } from '@shared/components';
-import { palette, radius, space } from '@shared/design';
+import { ActionButton, ask, attempt, Callout } from '@shared/components';
+import { ProgressTrack } from '@shared/components/ProgressTrack';
+import { space } from '@shared/design';
 import { describeProblem, formatMegabytes } from '../rules/problems';
 import { cancelDownload, downloadPackage } from '../services/package.service';
 import { usePackage } from '../store/package.store';
@@ -15,17 +16,7 @@ const Progress = memo(function Progress({ staged }: { staged: StoredPackage | nu
   const percent = total && Math.floor((100 * done) / total);
   return (
     <View style={styles.progress}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Map download"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.done, { width: `${percent}%` }]} />
-      </View>
+      <ProgressTrack label="Map download" percent={percent} />
       <Text variant="bodyLarge">
         {staged
           ? `${percent}% · ${formatMegabytes(done)} of ${formatMegabytes(total)}`
@@ -35,8 +26,16 @@ const Progress = memo(function Progress({ staged }: { staged: StoredPackage | nu
   );
 });
 
-const cancel = (): void =>
-  void attempt(cancelDownload, 'The download stopped, but its files could not be deleted.');
+async function confirmCancel(): Promise<void> {
+  const confirmed = await ask({
+    title: 'Stop the download?',
+    message: 'What has arrived so far will be deleted.',
+    action: 'Stop',
+    destructive: true,
+  });
+  if (!confirmed) return;
+  await attempt(cancelDownload, 'The download stopped, but its files could not be deleted.');
+}
 
 /** A download's progress, what it is waiting for or why it failed. Nothing when there is none. */
 export const DownloadStatus = memo(function DownloadStatus() {
@@ -72,7 +71,7 @@ export const DownloadStatus = memo(function DownloadStatus() {
           <ActionButton icon="refresh" label="Retry" onPress={() => void downloadPackage()} />
         </>
       )}
-      <ActionButton look="plain" label="Cancel download" onPress={cancel} />
+      <ActionButton look="plain" label="Stop download" onPress={() => void confirmCancel()} />
     </View>
   );
 });
@@ -80,11 +79,4 @@ export const DownloadStatus = memo(function DownloadStatus() {
 const styles = StyleSheet.create({
   status: { gap: space.sm },
   progress: { gap: space.xs },
-  track: {
-    height: space.md,
-    overflow: 'hidden',
-    borderRadius: radius.round,
-    backgroundColor: palette.divider,
-  },
-  done: { height: '100%', backgroundColor: palette.green },
 });

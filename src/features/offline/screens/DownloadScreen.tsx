@@ -65,8 +65,7 @@ export const DownloadScreen = memo(function DownloadScreen({ navigation }: Stack
           Take the fells with you
         </Text>
         <Text variant="bodyLarge">
-          One download holds the map, paths, heights, start points and summits. After it, Fellway
-          needs no signal.
+          The map, paths, heights, start points and summits, for use with no signal.
         </Text>
         <Text variant="titleMedium" style={styles.size}>
           {manifest ? `Size: ${formatMegabytes(manifest.bytes)}` : unknownSize}

@@ -66,7 +66,7 @@ beforeEach(async () => {
   network.folder = first.folder;
 });
 
-test('acceptance 1: killed at 40%, the download resumes from the last chunk and opens the Map', async () => {
+test('acceptance 1: killed after 4 chunks of 10, the download resumes and opens the Map', async () => {
   onChunk(4, never);
   await open('Download');
   expect(screen.getByText('Size: 4.7 MB')).toBeTruthy();
@@ -109,6 +109,17 @@ test('on mobile data it says that it is waiting for Wi-Fi, until the switch is t
   fireEvent.press(screen.getByRole('switch', { name: 'Wi-Fi only' }));
   await wait();
   expect(screen.getByText('The map')).toBeVisible();
+});
+
+test('stopping a download asks first, and then deletes what arrived', async () => {
+  onChunk(4, never);
+  await open('Download');
+  await press('Download');
+  await press('Stop download');
+  expect(filesOnDisk()).toHaveLength(4);
+  await press('Stop');
+  expect(filesOnDisk()).toEqual([]);
+  expect(button('Download')).toBeEnabled();
 });
 
 test('too little storage is refused with the space needed, and Retry works once it is freed', async () => {
