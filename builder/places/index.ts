@@ -16,14 +16,14 @@ export function buildPlaces({ sources, network, curationFolder }: PlacesInput): 
   const waters = findWaters(sources);
   const waypointList = readWaypointList(list('waypoints.csv'));
   const localities = findLocalities(sources, waters, waypointList.rows);
-  const summitNames = readSummitNames(list('summit-names.csv'));
+  const summitNames = readSummitNames(list('summit-names.csv'), sources.hills);
   const summits = placeSummits(sources.hills, summitNames, localities, ground);
   return {
     startPoints: placeStarts(readStartList(list('starts.csv')), ground),
     summits,
     waypoints: [
       ...summitWaypoints(summits, network),
-      ...placeWaypoints(waypointList, waters, ground),
+      ...placeWaypoints(waypointList, summits, waters, ground),
     ],
     localities,
   };

@@ -4,6 +4,7 @@ import { toGrid, type GridPoint, type LatLon } from '@shared/geo';
 import { foldName } from '@shared/search';
 import { choiceCell, numberCell, optionalCell, readCsv, textCell } from '../csv';
 import { SourceError } from '../errors';
+import type { Hill } from '../types';
 
 /** A list's rows, with its file so that a later check can name it. */
 export interface CuratedList<Row> {
@@ -11,9 +12,19 @@ export interface CuratedList<Row> {
   rows: Row[];
 }
 
+function between(least: number, most: number, message: string) {
+  // Degrees, years and ranks are never written with thousands, so a comma can only be a point.
+  const plain = (text: string): string => text.replace(',', '.').replace(/^[−–]/, '-');
+  const inRange = z.number().min(least, message).max(most, message);
+  return z.string().transform(plain).pipe(numberCell).pipe(inRange);
+}
+
+const wholeBetween = (least: number, most: number, message: string) =>
+  between(least, most, message).refine(Number.isInteger, message);
+
 const position = {
-  lat: numberCell.pipe(z.number().min(49).max(61, 'it must be a latitude in Britain')),
-  lon: numberCell.pipe(z.number().min(-9).max(2, 'it must be a longitude in Britain')),
+  lat: between(49, 61, 'it must be a latitude in Britain'),
+  lon: between(-9, 2, 'it must be a longitude in Britain'),
 };
 
 const startRow = z
@@ -26,12 +37,7 @@ const startRow = z
     area: textCell,
     ...position,
     parking: choiceCell(PARKING_KINDS),
-    year: optionalCell(
-      z
-        .string()
-        .regex(/^\d{4}$/, 'write a year, such as 2024')
-        .transform(Number),
-    ),
+    year: optionalCell(wholeBetween(1990, 2100, 'write a year, such as 2024')),
     note: optionalCell(
       textCell.refine((note) => !/£|\d ?p\b/.test(note), 'leave prices out, as they soon change'),
     ),
@@ -46,7 +52,7 @@ const waypointRow = z.object({
   name: textCell,
   /** A `scramble` is offered as a viewpoint, and is the only kind that may stand on one. */
   kind: choiceCell(['tarn', 'pass', 'junction', 'viewpoint', 'scramble']),
-  rank: choiceCell(['1', '2', '3']).transform(Number),
+  rank: wholeBetween(1, 3, 'write 1, 2 or 3'),
   ...position,
 });
 
@@ -76,6 +82,7 @@ function located<Row extends LatLon & { name: string }>(
 
 export function readStartList(file: string): CuratedList<StartRow> {
   const rows = readCsv(file, startRow);
+  if (rows.length === 0) throw new SourceError(file, 'it lists no start.');
   const ids = rows.map(({ id }) => id);
   refuseRepeats(file, 'id', ids);
   return located(file, rows);
@@ -86,11 +93,13 @@ export function readWaypointList(file: string): CuratedList<WaypointRow> {
 }
 
 /** The names to use in place of the hill database's, by hill number. */
-export function readSummitNames(file: string): Map<number, string> {
+export function readSummitNames(file: string, hills: readonly Hill[]): Map<number, string> {
   const rows = readCsv(file, summitNameRow);
   const numbers = rows.map(({ number }) => String(number));
   const names = rows.map(({ name }) => name);
   refuseRepeats(file, 'number', numbers);
   refuseRepeats(file, 'name', names);
+  const stray = rows.find(({ number }) => !hills.some((hill) => hill.number === number));
+  if (stray) throw new SourceError(file, `no hill in the region has the number ${stray.number}.`);
   return new Map(rows.map(({ number, name }) => [number, name]));
 }

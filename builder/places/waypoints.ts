@@ -44,13 +44,16 @@ function nodeOf(row: WaypointRow, waters: readonly Water[], ground: Ground): num
 
 export function placeWaypoints(
   { file, rows }: CuratedList<WaypointRow>,
+  summits: readonly Summit[],
   waters: readonly Water[],
   ground: Ground,
 ): RecommendedWaypoint[] {
   const { network } = ground;
+  const summitNames = new Set(summits.map(({ name }) => foldName(name)));
   const problems: string[] = [];
   const waypoints = rows.flatMap((row): RecommendedWaypoint[] => {
-    const node = nodeOf(row, waters, ground);
+    const isTaken = summitNames.has(foldName(row.name));
+    const node = isTaken ? "has a summit's name" : nodeOf(row, waters, ground);
     if (typeof node === 'string') {
       problems.push(`${row.name} ${node}`);
       return [];

@@ -40,7 +40,7 @@ export const Dial = memo(function Dial({ degrees, sightings, onPress }: DialProp
   const diameter = Math.min(useWindowDimensions().width - space.lg * 2, MOST_DIAMETER);
   const layout = useMemo(() => dialLayout(diameter), [diameter]);
   const marked = useMemo(() => sightings.filter((one) => !isUnderfoot(one)), [sightings]);
-  const named = useMemo(() => chooseLabels(marked, layout.gap), [marked, layout]);
+  const named = useMemo(() => chooseLabels(marked, layout), [marked, layout]);
   const heading = useGlidingHeading(degrees);
   const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${-heading.get()}deg` }] }));
   return (
@@ -53,10 +53,10 @@ export const Dial = memo(function Dial({ degrees, sightings, onPress }: DialProp
       <View aria-hidden style={{ borderRadius: layout.radius, overflow: 'hidden' }}>
         <Animated.View testID="dial" style={[{ width: diameter, height: diameter }, turned]}>
           <DialFace layout={layout} marked={marked} named={named} />
-          {named.map((sighting) => (
+          {named.map((label) => (
             <DialLabel
-              key={sighting.summit.id}
-              sighting={sighting}
+              key={label.sighting.summit.id}
+              label={label}
               layout={layout}
               heading={heading}
               onPress={onPress}

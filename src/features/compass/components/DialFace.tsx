@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { font, palette } from '@shared/design';
-import type { DialLayout } from '../rules/dial';
+import type { DialLayout, SpokeLabel } from '../rules/dial';
 import type { Sighting } from '../rules/sightings';
 
 const CARDINALS = ['N', 'E', 'S', 'W'];
@@ -16,18 +16,15 @@ function spokes(bearings: readonly number[], inner: number, outer: number): stri
   return bearings.map((bearing) => `M${at(bearing, inner)}L${at(bearing, outer)}`).join('');
 }
 
-const bearingsOf = (sightings: readonly Sighting[]): number[] =>
-  sightings.map(({ bearing }) => bearing);
-
 interface DialFaceProps {
   layout: DialLayout;
   marked: readonly Sighting[];
-  named: readonly Sighting[];
+  named: readonly SpokeLabel[];
 }
 
 export const DialFace = memo(function DialFace({ layout, marked, named }: DialFaceProps) {
   const { radius, rim } = layout;
-  const ring = rim + 14;
+  const ring = rim + 12;
   return (
     <Svg width={radius * 2} height={radius * 2}>
       <G transform={`translate(${radius} ${radius})`}>
@@ -47,8 +44,23 @@ export const DialFace = memo(function DialFace({ layout, marked, named }: DialFa
             {letter}
           </Text>
         ))}
-        <Path d={spokes(bearingsOf(marked), ring - 6, ring)} stroke={palette.outline} />
-        <Path d={spokes(bearingsOf(named), rim + 3, ring)} stroke={palette.green} strokeWidth={3} />
+        <Path
+          d={spokes(
+            marked.map(({ bearing }) => bearing),
+            ring - 6,
+            ring,
+          )}
+          stroke={palette.outline}
+        />
+        <Path
+          d={spokes(
+            named.map(({ sighting }) => sighting.bearing),
+            rim + 3,
+            ring,
+          )}
+          stroke={palette.green}
+          strokeWidth={3}
+        />
         <Circle r={5} fill={palette.blue} />
       </G>
     </Svg>

@@ -21,26 +21,49 @@ export const turnBetween = (from: number, to: number): number =>
 const notability = ({ summit, distanceM }: Sighting): number =>
   (LIST_WEIGHTS[summit.list] * Math.sqrt(summit.dropM + 1)) / distanceM;
 
-/** The sightings that get a name on the dial: the most notable, each `gap` degrees from the rest. */
-export function chooseLabels(sightings: readonly Sighting[], gap: number): Sighting[] {
-  const chosen: Sighting[] = [];
-  for (const sighting of [...sightings].sort((a, b) => notability(b) - notability(a))) {
-    const isClear = ({ bearing }: Sighting): boolean =>
-      Math.abs(turnBetween(bearing, sighting.bearing)) >= gap;
-    if (chosen.every(isClear)) chosen.push(sighting);
-  }
-  return chosen;
-}
-
 export const LABEL_HEIGHT = 16;
+/** A generous mean for the label's type. A name that still overruns is cut short. */
+const LETTER_WIDTH = 7.2;
+const HUB = 14;
 
-/** Names run along the spokes, from `hub` out to `rim`, so turning the dial never crowds them. */
+/** Names run inwards along the spokes from `rim`, so turning the dial never crowds them. */
 export function dialLayout(diameter: number) {
-  const radius = diameter / 2;
-  const rim = radius - 36;
-  const hub = Math.max(rim - 112, 28);
-  const gap = (2 * Math.atan(LABEL_HEIGHT / 2 / hub) * 180) / Math.PI;
-  return { radius, rim, hub, gap };
+  return { radius: diameter / 2, rim: diameter / 2 - 34 };
 }
 
 export type DialLayout = ReturnType<typeof dialLayout>;
+
+export interface SpokeLabel {
+  sighting: Sighting;
+  text: string;
+  /** How near it comes to the dial's centre, in pixels. */
+  inner: number;
+}
+
+function labelFor(sighting: Sighting, rim: number): SpokeLabel {
+  const [text] = sighting.summit.name.split(' (');
+  return { sighting, text, inner: Math.max(rim - (text.length + 1) * LETTER_WIDTH, HUB) };
+}
+
+/** Two spokes are closest where the shorter name ends. */
+function areApart(a: SpokeLabel, b: SpokeLabel): boolean {
+  const needed = (2 * Math.asin(LABEL_HEIGHT / 2 / Math.max(a.inner, b.inner)) * 180) / Math.PI;
+  return Math.abs(turnBetween(a.sighting.bearing, b.sighting.bearing)) >= needed;
+}
+
+/** Further off, a minor top is lost among its neighbours, and its name would mislead. */
+const MINOR_NAMED_WITHIN_M = 4000;
+
+const deservesName = ({ summit, distanceM }: Sighting): boolean =>
+  summit.list !== 'birkett' || distanceM <= MINOR_NAMED_WITHIN_M;
+
+/** The names that fit on the dial without touching, taking the most notable first. */
+export function chooseLabels(sightings: readonly Sighting[], { rim }: DialLayout): SpokeLabel[] {
+  const chosen: SpokeLabel[] = [];
+  const candidates = sightings.filter(deservesName).sort((a, b) => notability(b) - notability(a));
+  for (const sighting of candidates) {
+    const label = labelFor(sighting, rim);
+    if (chosen.every((other) => areApart(label, other))) chosen.push(label);
+  }
+  return chosen;
+}

@@ -1,7 +1,7 @@
 import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useRouteList } from '@features/routes';
-import { ChoiceRow } from '@shared/components/ChoiceRow';
+import { ChoiceRow } from '@shared/components';
 import { palette } from '@shared/design';
 import { Field, FieldButton } from './Field';
 import { SearchPrompt } from './SearchPrompt';

@@ -1,8 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { ActionButton, commonStyles, Prompt } from '@shared/components';
-import { SearchField } from '@shared/components/SearchField';
+import { ActionButton, commonStyles, Prompt, SearchField } from '@shared/components';
 import { palette } from '@shared/design';
 import { nameSearch } from '@shared/search';
 

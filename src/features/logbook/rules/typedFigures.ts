@@ -94,7 +94,8 @@ const MINUTES = /^([\d., ]+?) ?(?:m|mins?|minutes?)$/;
 const UNREADABLE_TIME = { problem: 'Type hours and minutes, such as 4 h 30 min or 4:30.' };
 
 function hoursAndMinutes(hours: number, minutes: number): Reading {
-  return minutes < 60 ? { value: hours * 60 + minutes } : UNREADABLE_TIME;
+  const isSound = minutes < 60 && (minutes === 0 || Number.isInteger(hours));
+  return isSound ? { value: hours * 60 + minutes } : UNREADABLE_TIME;
 }
 
 function readMinutes(text: string): Reading {

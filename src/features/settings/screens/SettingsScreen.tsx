@@ -1,9 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { commonStyles } from '@shared/components';
-import { ChoiceRow } from '@shared/components/ChoiceRow';
-import { StepSlider } from '@shared/components/StepSlider';
+import { ChoiceRow, commonStyles, StepSlider } from '@shared/components';
 import { APP_VERSION } from '@shared/config';
 import { space } from '@shared/design';
 import { formatEstimate, type Units } from '@shared/units';

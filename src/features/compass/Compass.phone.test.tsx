@@ -1,0 +1,113 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { mapCentre } from '@features/map';
+import { changeSettings } from '@features/settings';
+import { gridReference, toLatLon } from '@shared/geo';
+import { installPackage } from '../../../test/phone/installPackage';
+import { goBack, launchApp, openScreen, tap } from '../../../test/phone/screens';
+import { phone } from '../../../test/phone/sensors';
+
+// 4 km south of Example Pike, in the sample valley.
+const HERE = toLatLon({ x: 278_000, y: 443_500 });
+const HIDDEN = { includeHiddenElements: true };
+
+let region;
+const rows = () =>
+  screen.queryAllByRole('button', { name: / high, / }).map(({ props }) => props.accessibilityLabel);
+const names = () => rows().map((label) => label.split(',')[0]);
+const dial = () => screen.queryByTestId('dial', HIDDEN);
+const dialTurn = () => parseFloat(getAnimatedStyle(dial()).transform[0].rotate);
+const facing = () => Number(/\d+/.exec(screen.getByText(/^Facing/).props.children.join(''))[0]);
+
+async function openCompass(access) {
+  phone.system.access = access;
+  await launchApp();
+  await openScreen('Compass');
+}
+
+const standHere = () => act(() => phone.sendFixes(HERE));
+
+beforeAll(async () => {
+  region = await installPackage();
+});
+
+beforeEach(async () => {
+  phone.reset();
+  await changeSettings({ units: 'metric' });
+});
+
+test('with location denied it lists by bearing from the map centre, and says so', async () => {
+  await openCompass('denied');
+  expect(screen.getByText('The dial needs your location')).toBeTruthy();
+  const centre = gridReference(mapCentre(region), 6);
+  expect(screen.getByText(new RegExp(`from the map centre, ${centre.slice(0, 5)}`))).toBeTruthy();
+  const bearings = rows().map((label) => Number(/(\d+)°/.exec(label)[1]));
+  expect(bearings.length).toBeGreaterThan(1);
+  expect(bearings).toEqual([...bearings].sort((a, b) => a - b));
+  expect(dial()).toBeNull();
+});
+
+test('acceptance 9: at 5 km only summits within 5 km are listed, with bearing and distance', async () => {
+  await openCompass('whileUsing');
+  await standHere();
+  expect(screen.getByText('2 summits within 5.0 km')).toBeTruthy();
+  // Grid north is 1.5° west of true north here.
+  expect(rows()).toEqual([
+    expect.stringMatching(/^Mock Dodd, \d+ m high, 1.8 km away, 311° north-west$/),
+    expect.stringMatching(/^Example Pike, \d+ m high, 4.0 km away, 35[89]° north$/),
+  ]);
+  expect(screen.queryByText(/map centre/)).toBeNull();
+
+  await tap('Increase radius');
+  expect(names()).toEqual([
+    'Great Figment',
+    'Fable Fell',
+    'Little Figment',
+    'Mock Dodd',
+    'Pretend Knott',
+    'Example Pike',
+  ]);
+});
+
+test('the dial follows the heading, the short way across north, and stops with the screen', async () => {
+  await openCompass('whileUsing');
+  await standHere();
+  act(() => phone.face(340));
+  const before = facing();
+  expect(Math.abs(before - 340)).toBeLessThanOrEqual(3);
+  expect(screen.getAllByText('Example Pike', HIDDEN)).toHaveLength(2);
+  const turnBefore = dialTurn();
+  expect(turnBefore).toBeCloseTo(-before, -0.5);
+
+  act(() => phone.face(20));
+  await waitFor(() => expect(dialTurn()).toBeCloseTo(turnBefore - 40, -0.5), { timeout: 10_000 });
+  await goBack();
+  expect(phone.isCompassOn()).toBe(false);
+});
+
+test('a disturbed compass shows the calibration prompt and the list', async () => {
+  await openCompass('whileUsing');
+  await standHere();
+  act(() => phone.face(0, { strength: 4 }));
+  expect(screen.getByText('Calibrate the compass')).toBeTruthy();
+  expect(dial()).toBeNull();
+  expect(names()).toEqual(['Mock Dodd', 'Example Pike']);
+});
+
+test('a phone with no compass shows the prompt and the list', async () => {
+  await openCompass('whileUsing');
+  await standHere();
+  expect(await screen.findByText('No compass reading', {}, { timeout: 10_000 })).toBeTruthy();
+  expect(names()).toEqual(['Mock Dodd', 'Example Pike']);
+});
+
+test("a tap shows a summit's details, in the walker's units", async () => {
+  await changeSettings({ units: 'imperial' });
+  await openCompass('whileUsing');
+  await standHere();
+  expect(screen.getByText('2 summits within 3.1 mi')).toBeTruthy();
+  await tap(/^Example Pike, .* ft high/);
+  expect(screen.getByLabelText('Distance: 2.5 mi')).toBeTruthy();
+  expect(screen.getByLabelText(/^Bearing: 35[89]° north$/)).toBeTruthy();
+  expect(screen.getByText('Wainwright')).toBeTruthy();
+});
