@@ -49,7 +49,8 @@ function addLines(writers: readonly LevelWriter[], { sources, ways }: MapInput):
     for (const line of layer === 'crag' ? parts : chained(parts)) {
       for (const writer of writers) {
         if (showsAt(layer, writer.level)) addLine(writer, layer, line);
-        if (layer === 'crag' && showsAt('cragFace', writer.level)) addCragFace(writer, line);
+        if (layer === 'crag' && showsAt('cragFace', writer.level))
+          addCragFace(writer, line, sources.terrain);
       }
     }
   }

@@ -1,14 +1,9 @@
 import sharp, { type Sharp } from 'sharp';
 import { INKS } from '@features/map/rules/inks';
 import { LEVELS } from '@region';
-import {
-  encodePictures,
-  interpolateHeight,
-  type HeightGrid,
-  type PictureDraft,
-  type SectionMap,
-} from '@region/write';
+import { encodePictures, type HeightGrid, type PictureDraft, type SectionMap } from '@region/write';
 import type { GridBounds, GridLine } from '@shared/geo';
+import { gridHeight } from '../network/ground';
 
 const PICTURE_PIXELS = 512;
 const OVERVIEW_PIXELS = 1024;
@@ -25,7 +20,7 @@ const TINTS = [
   [1400, 252, 250, 248],
 ];
 /** How much of the red, green and blue the deepest shadow takes. Shadows are a little cool. */
-const SHADOW = [0.4, 0.38, 0.32];
+const SHADOW = [0.34, 0.32, 0.27];
 
 function tint(heightM: number, channel: number): number {
   const above = TINTS.findIndex(([limit]) => limit > heightM);
@@ -39,18 +34,17 @@ function tint(heightM: number, channel: number): number {
 function shade(grid: HeightGrid, bounds: GridBounds): Sharp {
   const width = Math.round((bounds.maxX - bounds.minX) / grid.cellM);
   const height = Math.round((bounds.maxY - bounds.minY) / grid.cellM);
-  const cell = (column: number, row: number): number => grid.heights[row * grid.columns + column];
-  const heightAt = (x: number, y: number): number => interpolateHeight(grid, cell, { x, y });
+  const ground = (x: number, y: number): number => gridHeight(grid, { x, y });
   const step = grid.cellM;
   const pixels = new Uint8ClampedArray(width * height * 3);
   for (let i = 0; i < width * height; i++) {
     const x = bounds.minX + (((i % width) + 0.5) / width) * (bounds.maxX - bounds.minX);
     const y = bounds.maxY - ((Math.floor(i / width) + 0.5) / height) * (bounds.maxY - bounds.minY);
-    const east = (heightAt(x + step, y) - heightAt(x - step, y)) / (2 * step);
-    const north = (heightAt(x, y + step) - heightAt(x, y - step)) / (2 * step);
+    const east = (ground(x + step, y) - ground(x - step, y)) / (2 * step);
+    const north = (ground(x, y + step) - ground(x, y - step)) / (2 * step);
     // Steepness darkens a little too, so that a slope side-on to the light still shows.
     const light = Math.tanh(1.25 * (east - north) * Math.SQRT1_2 - 0.3 * Math.hypot(east, north));
-    const heightM = heightAt(x, y);
+    const heightM = ground(x, y);
     for (let channel = 0; channel < 3; channel++) {
       const base = tint(heightM, channel);
       pixels[i * 3 + channel] =

@@ -1,8 +1,17 @@
 import { CRAG_FACE_M, LEVELS, OVERHANG_UNITS, TILE_UNITS, type Layer } from '@region';
-import type { LevelWriter } from '@region/write';
+import type { HeightGrid, LevelWriter } from '@region/write';
 import { lineBounds, lineLength, type GridBounds, type GridLine } from '@shared/geo';
 import { centreOf } from '@shared/geo/bounds';
-import { clipRing, hatching, offsetRight, reversed, signedArea, simplified } from './geometry';
+import { gridHeight } from '../network/ground';
+import {
+  clipRing,
+  hatching,
+  offsetRight,
+  pointsOf,
+  reversed,
+  signedArea,
+  simplified,
+} from './geometry';
 
 // All in a level's units, of which about three to seven make a pixel.
 const TOLERANCE = 1.4;
@@ -15,17 +24,29 @@ const BOG_LINE_SPACING = 24;
 /** Pieces of a polygon overlap by this much, so that no hairline shows between them. */
 const BLEED = 4;
 
+const CLEAR_RISE_M = 8;
+
 export function addLine(writer: LevelWriter, layer: Layer, line: GridLine): void {
   const { unitM } = LEVELS[writer.level];
   if (writer.level > 0 && lineLength(line) < SHORTEST_LINE * unitM) return;
   writer.addLine(layer, simplified(line, TOLERANCE * unitM));
 }
 
-/** The band of teeth below a crag. OpenStreetMap draws a cliff with its drop on the right. */
-export function addCragFace(writer: LevelWriter, top: GridLine): void {
+/**
+ * The band of teeth below a crag. OpenStreetMap draws a cliff with its drop on the right, but some
+ * are drawn backwards, so the terrain decides wherever it is clear.
+ */
+export function addCragFace(writer: LevelWriter, top: GridLine, terrain: HeightGrid): void {
   const { unitM } = LEVELS[writer.level];
   const smooth = simplified(top, 2 * TOLERANCE * unitM);
-  writer.addLine('cragFace', offsetRight(smooth, CRAG_FACE_M / 2));
+  const meanHeight = (metres: number): number =>
+    pointsOf(offsetRight(smooth, metres)).reduce(
+      (sum, point) => sum + gridHeight(terrain, point),
+      0,
+    ) /
+    (smooth.length / 2);
+  const isBackwards = meanHeight(terrain.cellM / 2) - meanHeight(-terrain.cellM / 2) > CLEAR_RISE_M;
+  writer.addLine('cragFace', offsetRight(smooth, (isBackwards ? -CRAG_FACE_M : CRAG_FACE_M) / 2));
 }
 
 export function addBogLines(writer: LevelWriter, rings: readonly GridLine[]): void {

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Page } from 'playwright-core';
+import { PIXELS_TO_DOUBLE } from '@features/map/rules/camera';
 import type { Region } from '@region';
 import type { GridPoint } from '@shared/geo';
 
@@ -12,6 +13,11 @@ export interface Pixel {
 const HOLD_MS = 700;
 /** Longer than a glide, the wait for rest and the fade of a new sheet. */
 const QUIET_MS = 400;
+
+const between = (from: Pixel, to: Pixel, share: number): Pixel => ({
+  x: from.x + (to.x - from.x) * share,
+  y: from.y + (to.y - from.y) * share,
+});
 
 /** Finds, watches and touches whichever map is in front. */
 export function mapOn(page: Page, region: Pick<Region, 'about'>) {
@@ -35,19 +41,22 @@ export function mapOn(page: Page, region: Pick<Region, 'about'>) {
     };
   }
 
-  async function touch(type: 'touchStart' | 'touchMove' | 'touchEnd', fingers: Pixel[] = []) {
+  async function touch(
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    fingers: Pixel[] = [],
+    timestamp?: number,
+  ) {
     const touchPoints = fingers.map((finger, id) => ({ ...finger, id }));
-    await (await session).send('Input.dispatchTouchEvent', { type, touchPoints });
+    await (await session).send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   }
 
   /** Puts fingers down and moves them, and leaves them there. */
   async function drag(from: Pixel[], to: Pixel[], steps = 12) {
     await touch('touchStart', from);
     for (let step = 1; step <= steps; step++) {
-      const between = (a: number, b: number): number => a + ((b - a) * step) / steps;
       await touch(
         'touchMove',
-        from.map(({ x, y }, i) => ({ x: between(x, to[i].x), y: between(y, to[i].y) })),
+        from.map((finger, i) => between(finger, to[i], step / steps)),
       );
     }
   }
@@ -90,6 +99,23 @@ export function mapOn(page: Page, region: Pick<Region, 'about'>) {
     await settle();
   }
 
+  /** Drags in a tenth of a second by the events' own clock, and lifts without stopping. */
+  async function flick(from: Pixel, to: Pixel) {
+    const start = Date.now() / 1000;
+    await touch('touchStart', [from], start);
+    for (let step = 1; step <= 10; step++) {
+      await touch('touchMove', [between(from, to, step / 10)], start + step / 100);
+    }
+    await touch('touchEnd', [], start + 0.1);
+    await settle();
+  }
+
+  async function doubleTap(pixel: Pixel) {
+    // Sent together, so that a busy machine cannot part them.
+    await Promise.all([0, 1].flatMap(() => [touch('touchStart', [pixel]), touch('touchEnd')]));
+    await settle();
+  }
+
   /** Spreads two fingers about a pixel, or closes them for a factor under 1. */
   async function pinch({ x, y }: Pixel, factor: number) {
     const apart = (half: number): Pixel[] => [
@@ -128,7 +154,27 @@ export function mapOn(page: Page, region: Pick<Region, 'about'>) {
   /** In metres to a pixel. */
   const scale = async (): Promise<number> => (await projection()).scale;
 
+  /** Turns the mouse wheel over a pixel, by just enough to magnify by `factor`. */
+  async function wheel({ x, y }: Pixel, factor: number) {
+    const turn = { clientX: x, clientY: y, deltaY: -PIXELS_TO_DOUBLE * Math.log2(factor) };
+    await surface.getByTestId('map-overview').dispatchEvent('wheel', turn);
+  }
+
+  /** Shows a grid point in the middle of the map at a scale. */
+  async function show(point: GridPoint, metresPerPixel: number) {
+    const centre = await middle();
+    await wheel(centre, 1 / 1000);
+    await settle();
+    await wheel(await pixelOf(point), (await scale()) / metresPerPixel);
+    await settle();
+    await bringIntoView(point);
+  }
+
   return {
+    flick,
+    doubleTap,
+    wheel,
+    show,
     surface,
     settle,
     scale,

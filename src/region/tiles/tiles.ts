@@ -67,7 +67,7 @@ function asciiText(bytes: Uint8Array): string {
 }
 
 // `join` turns the steps into text inside the engine, so no loop here runs once for each vertex.
-// A read past the end gives undefined, and so zero: damaged bytes draw wrongly but never throw.
+// Damaged bytes may draw wrongly, but never give malformed path data, on which Android throws.
 function decodeTile(bytes: Int8Array, unitM: number, column: number, row: number): Tile {
   const short = (at: number): number => (bytes[at + 1] << 8) | (bytes[at] & 0xff);
   const paths: Tile['paths'] = {};
@@ -81,6 +81,7 @@ function decodeTile(bytes: Int8Array, unitM: number, column: number, row: number
     for (; runsLeft > 0 && at < bytes.length; runsLeft--) {
       const start = at + RUN_HEADER_BYTES;
       const end = start + 2 * (short(at + 4) & 0xffff);
+      if (end > bytes.length || end - start < (curved ? 4 : 2)) return { paths, captions: [] };
       const move = `m${short(at)} ${short(at + 2)}`;
       if (curved) {
         const first = `q${bytes[start]},${bytes[start + 1]},${bytes[start + 2]},${bytes[start + 3]}`;

@@ -1,8 +1,8 @@
 import { useEffect, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { PIXELS_TO_DOUBLE } from '../rules/camera';
 import type { WheelListener } from './useWheel';
 
-const PIXELS_TO_DOUBLE = 240;
 const PIXELS_A_LINE = 20;
 /** A browser reports a pinch on a trackpad as small turns of the wheel with Control held. */
 const TRACKPAD_GAIN = 4;

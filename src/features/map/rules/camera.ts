@@ -17,6 +17,8 @@ export interface Viewport {
 export const CLOSEST_SCALE = 1;
 /** Shows 10 m contours and every crag: about 1:25,000 on a phone. */
 export const WALKING_SCALE = 4;
+/** How far a mouse wheel scrolls to double the zoom. */
+export const PIXELS_TO_DOUBLE = 240;
 
 /** The region's edge can be pulled this far in, to clear the buttons. */
 const EDGE_SLACK = 64;

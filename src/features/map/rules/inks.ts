@@ -9,7 +9,7 @@ export const INKS = {
   water: '#a9d6ee',
   beck: '#3d97cf',
   waterName: '#135d91',
-  contour: '#b9773c',
+  contour: '#ad6a2e',
   contourName: '#874a16',
   grid: '#2b8cc9',
   rock: '#3d3a37',

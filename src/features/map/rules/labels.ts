@@ -35,16 +35,18 @@ type Words = Pick<Label, 'text' | 'lettering'>;
 
 /** Each line is two SVG elements, its halo and its ink. */
 const MOST_LINES = 120;
+/** The rest are kept for the grid's numbers. */
+const MOST_NAME_LINES = 90;
 const SUMMIT_MARK = 10;
 const HALO = 1.5;
 /** Heights go under names at scales closer than this. */
-const HEIGHTS_SCALE = 50;
+const HEIGHTS_SCALE = 36;
 /** Grid numbers repeat within this many pixels, so that a view always has a row and a column. */
 const GRID_NUMBER_PERIOD = 420;
 
-/** Above, below, right and left of a point, then its corners. */
+/** Below, above, right and left of a point, then its corners. */
 // prettier-ignore
-const SIDES = [[0, -1], [0, 1], [1, 0], [-1, 0], [1, -1], [-1, -1], [1, 1], [-1, 1]];
+const SIDES = [[0, 1], [0, -1], [1, 0], [-1, 0], [1, -1], [-1, -1], [1, 1], [-1, 1]];
 const ON_THE_SPOT = [[0, 0]];
 /** Clear of a summit's mark, and then clear of a pin. */
 const STAND_OFFS = [10, 20];
@@ -67,6 +69,7 @@ const lineHeight = ({ lettering }: Words): number => LETTERING[lettering].size *
 class Compositor {
   readonly labels: Label[] = [];
   readonly room: Room;
+  allowance = MOST_NAME_LINES;
 
   constructor(box: PixelBox) {
     this.room = new Room(box);
@@ -74,7 +77,7 @@ class Compositor {
 
   /** Sets level lines, one under another, on the first of `sides` that is free. */
   setBlock(lines: Words[], x: number, y: number, sides: number[][], gap: number): boolean {
-    if (this.labels.length + lines.length > MOST_LINES) return false;
+    if (this.labels.length + lines.length > this.allowance) return false;
     let [width, height] = [0, 0];
     for (const line of lines) {
       width = Math.max(width, textWidth(line.text, line.lettering) + 2 * HALO);
@@ -100,7 +103,7 @@ class Compositor {
 
   /** Sets one slanting line, which takes up a chain of boxes. */
   setSlanting(label: Label, gap: number): boolean {
-    if (this.labels.length >= MOST_LINES) return false;
+    if (this.labels.length >= this.allowance) return false;
     const height = lineHeight(label);
     const width = textWidth(label.text, label.lettering) + 2 * HALO;
     const [cos, sin] = [Math.cos, Math.sin].map((f) => f((label.angle * Math.PI) / 180));
@@ -192,7 +195,8 @@ export function placeLabels(input: LabelInput): { labels: Label[]; marks: Summit
   const page = new Compositor(input.sheet.box);
   for (const { x, y, size } of input.pins) page.room.take(boxAbout(x, y, size));
   const marks = setNames(page, input);
-  if (input.sheet.frame.scale < 110) setGridNumbers(page, input.sheet);
+  page.allowance = MOST_LINES;
+  if (gridSpacingM(input.sheet.frame.scale) === 1000) setGridNumbers(page, input.sheet);
   setCaptions(page, input);
   return { labels: page.labels, marks };
 }

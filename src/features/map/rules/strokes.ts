@@ -35,7 +35,12 @@ function land(band: number, scale: number): Stroke[] {
     },
     { layer: 'sea', fill: INKS.water },
     { layer: 'sand', fill: INKS.sand },
-    { layer: 'beck', colour: INKS.beck, width: by(band, 1.2, 0.9, 0.6) },
+    {
+      layer: 'beck',
+      colour: INKS.beck,
+      width: by(band, 1.2, 0.9, 0.6),
+      opacity: by(band, 1, 0.9, 0.65),
+    },
     { layer: 'river', colour: INKS.beck, width: by(band, 2.4, 1.8, 1.3, 1, 0.7) },
     // The fill hides the inner half of this edge, and with it the cuts between tiles.
     { layer: 'water', colour: INKS.beck, width: by(band, 2, 1.6, 1.4, 1), round: true },
@@ -84,15 +89,15 @@ function roads(band: number): Stroke[] {
 
 /** Each kind of path has its own pattern, so that none depends on colour. */
 function paths(band: number): Stroke[] {
-  const width = by(band, 2.1, 1.7, 1.25, 0.8);
+  const width = by(band, 2.3, 1.85, 1.3, 0.85);
   const ink = { colour: INKS.path, width, opacity: by(band, 1, 1, 0.95, 0.75) };
   const glow = { colour: INKS.halo, width: width + 1.8, opacity: 0.7 };
   const dashes = (...lengths: number[]): number[] => lengths.map((length) => length * width);
   const close: Stroke[] = [
     { layer: 'bridleway', ...glow },
     { layer: 'path', ...glow },
-    { layer: 'track', ...ink, width: width * 1.7 },
-    { layer: 'track', colour: INKS.halo, width: width * 0.75 },
+    { layer: 'track', ...ink, width: width * 1.45 },
+    { layer: 'track', colour: INKS.halo, width: width * 0.65 },
   ];
   return [
     ...(band < 2 ? close : [{ layer: 'track' as const, ...ink, width: width * 0.75 }]),

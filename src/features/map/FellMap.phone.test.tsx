@@ -1,0 +1,222 @@
+import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { startLocation } from '@features/location';
+import { toLatLon } from '@shared/geo';
+import { phone } from '../../../test/phone/sensors';
+import { sampleRegion } from '../../../test/regions';
+import { Providers } from '../../shell/Providers';
+import { FellMap } from '.';
+
+jest.useFakeTimers();
+
+const region = sampleRegion();
+const HIDDEN = { includeHiddenElements: true };
+const MIDDLE = { x: 280_000, y: 445_000 };
+/** Opens at 4 m to a pixel, centred on `MIDDLE`. */
+const SPOT = { minX: MIDDLE.x, maxX: MIDDLE.x, minY: MIDDLE.y, maxY: MIDDLE.y };
+const Tab = createBottomTabNavigator();
+const tabs = createNavigationContainerRef();
+const Elsewhere = () => null;
+
+let camera;
+const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
+const press = async (name) => {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+};
+const layOut = async () => {
+  fireEvent(screen.getByTestId('map-room'), 'layout', {
+    nativeEvent: { layout: { width: 400, height: 800 } },
+  });
+  await settle();
+};
+const gesture = async (name, events) => {
+  await act(async () => fireGestureHandler(getByGestureTestId(`map-${name}`), events));
+  await settle();
+};
+const drag = (right, down) =>
+  gesture('pan', [
+    { state: State.BEGAN },
+    { state: State.ACTIVE, translationX: 0, translationY: 0, numberOfPointers: 1 },
+    { translationX: right, translationY: down },
+    { state: State.END, translationX: right, translationY: down, velocityX: 0, velocityY: 0 },
+  ]);
+const walkTo = async (point) => {
+  await act(() => phone.sendFixes(toLatLon(point)));
+  await settle();
+};
+const near = ({ x, y }, scale) => ({
+  x: expect.closeTo(x, 0),
+  y: expect.closeTo(y, 0),
+  scale: expect.closeTo(scale),
+});
+const paths = (testID) =>
+  screen.getByTestId(testID, HIDDEN).findAll(({ type }) => type === 'RNSVGPath');
+
+const app = (props) => (
+  <Providers>
+    <NavigationContainer ref={tabs}>
+      <Tab.Navigator>
+        <Tab.Screen name="Here">
+          {() => (
+            <FellMap
+              region={region}
+              initialBounds={SPOT}
+              onRest={(view) => (camera = view)}
+              {...props}
+            />
+          )}
+        </Tab.Screen>
+        <Tab.Screen name="Elsewhere" component={Elsewhere} />
+      </Tab.Navigator>
+    </NavigationContainer>
+  </Providers>
+);
+
+async function open(props = {}, access = 'notAsked') {
+  phone.system.access = access;
+  await startLocation();
+  render(app(props));
+  await layOut();
+}
+
+beforeEach(() => phone.reset());
+
+test('a drag moves the ground with the finger, and stops at the edge of the region', async () => {
+  await open();
+  await drag(100, -50);
+  expect(camera).toEqual(near({ x: MIDDLE.x - 400, y: MIDDLE.y - 200 }, 4));
+  await drag(9000, 0);
+  expect(camera.x).toBe(region.about.bounds.minX + (200 - 64) * 4);
+});
+
+test('a double tap zooms in about the finger, and quick taps on a button add up', async () => {
+  await open();
+  await gesture('double-tap', [{ x: 300, y: 400 }]);
+  expect(camera).toEqual(near({ x: MIDDLE.x + 200, y: MIDDLE.y }, 2));
+  fireEvent.press(screen.getByRole('button', { name: 'Zoom out' }));
+  await press('Zoom out');
+  expect(camera.scale).toBe(8);
+  expect(screen.getByLabelText('Scale: 500 m')).toBeTruthy();
+});
+
+test('a long-press gives the grid point under the finger', async () => {
+  const onLongPress = jest.fn();
+  await open({ onLongPress });
+  await gesture('long-press', [{ state: State.ACTIVE, x: 250, y: 300 }]);
+  expect(onLongPress.mock.calls).toEqual([[{ x: MIDDLE.x + 200, y: MIDDLE.y + 400 }]]);
+});
+
+test('a point asked for before layout is shown, and stays in view as a panel grows', async () => {
+  const ref = createRef();
+  const point = { x: 279_000, y: 446_000 };
+  render(app({ ref }));
+  act(() => ref.current.showPoint(point, 2));
+  await layOut();
+  expect(camera).toEqual(near(point, 2));
+  screen.rerender(app({ ref, covered: { top: 0, bottom: 400 } }));
+  await settle();
+  expect(camera).toEqual(near({ ...point, y: point.y - 400 }, 2));
+
+  await drag(50, 0);
+  const left = camera;
+  screen.rerender(app({ ref }));
+  await settle();
+  expect(camera).toEqual(left);
+});
+
+test('a marker is a button, but a drag that ends on it is not a tap', async () => {
+  const onMarkerPress = jest.fn();
+  await open({
+    onMarkerPress,
+    markers: [{ id: 'a', look: 'waypoint', label: 'First', text: '1', ...MIDDLE }],
+  });
+  getByGestureTestId('map-pan').handlers.onStart({ numberOfPointers: 1 });
+  await settle();
+  await press('First');
+  expect(onMarkerPress).not.toHaveBeenCalled();
+  await drag(20, 0);
+  await press('First');
+  expect(onMarkerPress.mock.calls).toEqual([['a']]);
+});
+
+test('a line that changes leaves the ground and the labels as they were', async () => {
+  const lines = (metres) => [
+    { look: 'route', line: [MIDDLE.x, MIDDLE.y, MIDDLE.x + metres, MIDDLE.y] },
+  ];
+  await open({ lines: lines(100) });
+  const drawings = () =>
+    ['map-ground', 'map-labels'].map((id) => screen.getByTestId(id, HIDDEN).props);
+  const before = drawings();
+  screen.rerender(app({ lines: lines(200) }));
+  expect(paths('map-lines').map(({ props }) => props.d)).toEqual([
+    'M800,1600L1000,1600',
+    'M800,1600L1000,1600',
+  ]);
+  drawings().forEach((props, i) => expect(props).toBe(before[i]));
+});
+
+test('after a zoom the old sheet stays under the new one, and is then dropped', async () => {
+  await open();
+  fireEvent.press(screen.getByRole('button', { name: 'Zoom in' }));
+  const counts = [];
+  for (let tick = 0; tick < 20; tick++) {
+    await act(() => jest.advanceTimersByTimeAsync(50));
+    const count = screen.queryAllByTestId('map-ground', HIDDEN).length;
+    if (count !== counts.at(-1)) counts.push(count);
+  }
+  expect(counts).toEqual([1, 2, 1]);
+});
+
+test('"Locate me" asks for location, and goes to the first fix', async () => {
+  await open();
+  await press('Locate me');
+  await press('Allow location');
+  const here = { x: 281_000, y: 446_000 };
+  await walkTo(here);
+  expect(camera).toEqual(near(here, 4));
+  await act(async () => phone.face(90));
+  expect(screen.getByTestId('map-heading')).toBeTruthy();
+  await press('Your position');
+  expect(screen.getByRole('heading', { name: 'Your position' })).toBeTruthy();
+});
+
+test('"Locate me" leaves the map alone for a walker outside the region', async () => {
+  await open({}, 'whileUsing');
+  await walkTo({ x: 400_000, y: 300_000 });
+  await press('Locate me');
+  expect(screen.getByText('You are outside the area of this map.')).toBeTruthy();
+  expect(camera).toEqual(near(MIDDLE, 4));
+});
+
+test('with location denied, "Locate me" is disabled and says why', async () => {
+  await open({}, 'blocked');
+  expect(screen.getByRole('button', { name: 'Locate me' })).toBeDisabled();
+  expect(screen.getByText(/^Location is not allowed/)).toBeTruthy();
+});
+
+test('following keeps the walker centred until a drag, and "Locate me" resumes it', async () => {
+  const onFollowChange = jest.fn();
+  await open({ follow: true, onFollowChange }, 'whileUsing');
+  const here = { x: MIDDLE.x + 40, y: MIDDLE.y };
+  await walkTo(here);
+  expect(camera).toEqual(near(here, 4));
+  await drag(80, 0);
+  screen.rerender(app({ follow: false, onFollowChange }));
+  await press('Locate me');
+  expect(onFollowChange.mock.calls).toEqual([[false], [true]]);
+  expect(camera).toEqual(near(here, 4));
+});
+
+test('the sensors run only while the map is in front', async () => {
+  await open({}, 'whileUsing');
+  await walkTo(MIDDLE);
+  expect([phone.isReceiverOn(), phone.isCompassOn()]).toEqual([true, true]);
+  act(() => tabs.navigate('Elsewhere'));
+  await settle();
+  expect([phone.isReceiverOn(), phone.isCompassOn()]).toEqual([false, false]);
+});
