@@ -10,7 +10,7 @@ export const openTab = (page: Page, name: string) =>
 /** The text of a labelled figure on the screen in front, such as "8.4 km" for "Distance". */
 export async function figure(page: Page, label: string): Promise<string> {
   const group = page.getByRole('group', { name: new RegExp(`^${label}: `) }).first();
-  return (await group.getAttribute('aria-label')).slice(label.length + 2);
+  return String(await group.getAttribute('aria-label')).slice(label.length + 2);
 }
 
 export const numberIn = (text: string): number => parseFloat(text.replace(/,/g, ''));

@@ -2,6 +2,10 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
+// The chart library and the tab bar leave short timers running, which must fire before teardown.
+const realSetTimeout = setTimeout;
+afterAll(() => new Promise((resolve) => realSetTimeout(resolve, 100)));
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

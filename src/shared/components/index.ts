@@ -8,6 +8,7 @@ export * from './Glyph';
 export * from './GlyphButton';
 export * from './MessageHost';
 export { ask, attempt, toast } from './messages';
+export * from './ProgressTrack';
 export * from './Prompt';
 export * from './SearchField';
 export * from './StepSlider';

@@ -67,6 +67,8 @@ export const HeightProfile = memo(function HeightProfile({ plan }: { plan: Plan 
       <View style={styles.chart}>
         <LineChart
           areaChart
+          // It runs its opening animations on the JS thread even when none is shown.
+          animationDuration={0}
           disableScroll
           hideDataPoints
           hideYAxisText
