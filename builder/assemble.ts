@@ -2,7 +2,7 @@ import { Network, Sections } from '@region';
 import { encodeNetwork, encodeTerrain, jsonSection, packSections } from '@region/write';
 import { buildMap } from './map';
 import { curateNetwork } from './network';
-import { readRulings } from './network/rulings';
+import { readCuration } from './network/curation';
 import { buildPlaces } from './places';
 import { describeBuild, type BuildReport } from './report';
 import type { Sources } from './types';
@@ -22,7 +22,7 @@ export async function assemblePackage(
   progress: Progress,
 ): Promise<BuiltPackage> {
   progress('Curating the network');
-  const { draft, ways, findings } = curateNetwork(sources, readRulings(curationFolder));
+  const { draft, ways, findings } = curateNetwork(sources, readCuration(curationFolder));
   const networkSections = encodeNetwork(draft);
   const network = new Network(new Sections(packSections(networkSections)));
 

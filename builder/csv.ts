@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { parse, type Info } from 'csv-parse/sync';
+import { parse, type Info, type Options } from 'csv-parse/sync';
 import { z } from 'zod';
 import { messageOf, SourceError } from './errors';
 
 const DELIMITERS = [',', ';', '\t'];
+const LAST_HEADER_LINE = 20;
 
 /** A cell that must hold some text. */
 export const textCell = z.string().min(1, 'it must not be empty');
@@ -11,7 +12,7 @@ export const textCell = z.string().min(1, 'it must not be empty');
 /** A cell that must hold a plain decimal, so that "" is never 0 and "1,200" is never 1.2. */
 export const numberCell = z
   .string()
-  .regex(/^[-+]?\d+(\.\d+)?$/, 'write a plain number, such as 1234.5')
+  .regex(/^[-+]?\d+(\.\d+)?(e[-+]?\d{1,2})?$/i, 'write a plain number, such as 1234.5')
   .transform(Number);
 
 /** A cell that must hold one of a few lower-case words, in any case. */
@@ -39,33 +40,37 @@ function readText(file: string): string {
   }
 }
 
-/** The line that names every column, which may have a title above it. */
+function parseRecords(text: string, options: Options): { record: string[]; info: Info }[] {
+  const records: unknown = parse(text, {
+    record_delimiter: ['\r\n', '\n', '\r'],
+    info: true,
+    trim: true,
+    relax_column_count: true,
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+    ...options,
+  });
+  return records as { record: string[]; info: Info }[];
+}
+
+/** The row that names every column, which may have a title above it. */
 function findHeader(file: string, text: string, columns: string[]) {
   let fewest = columns;
-  for (const [index, line] of text.split(/\r\n|\r|\n/, 20).entries()) {
-    for (const delimiter of DELIMITERS) {
-      const headings = line.split(delimiter).map((cell) => foldHeading(cell.replaceAll('"', '')));
+  for (const delimiter of DELIMITERS) {
+    const lenient = { delimiter, relax_quotes: true, skip_records_with_error: true };
+    for (const { record, info } of parseRecords(text, { ...lenient, to_line: LAST_HEADER_LINE })) {
+      const headings = record.map(foldHeading);
       const missing = columns.filter((column) => !headings.includes(foldHeading(column)));
-      if (missing.length === 0) return { line: index + 1, delimiter, headings };
+      if (missing.length === 0) return { line: info.lines, delimiter, headings };
       if (missing.length < fewest.length) fewest = missing;
     }
   }
   throw new SourceError(file, `there is no column named ${fewest.join(', ')}.`);
 }
 
-function parseRecords(file: string, text: string, delimiter: string, headerLine: number) {
+function parseBody(file: string, text: string, delimiter: string, headerLine: number) {
   try {
-    const records: unknown = parse(text, {
-      delimiter,
-      from_line: headerLine + 1,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      info: true,
-      trim: true,
-      relax_column_count: true,
-      skip_empty_lines: true,
-      skip_records_with_empty_values: true,
-    });
-    return records as { record: string[]; info: Info }[];
+    return parseRecords(text, { delimiter, from_line: headerLine + 1 });
   } catch (error) {
     throw new SourceError(file, messageOf(error));
   }
@@ -83,7 +88,7 @@ export function readCsv<Row extends z.ZodObject>(file: string, row: Row): z.outp
   const twice = columns.find((name, i) => headings.lastIndexOf(foldHeading(name)) > positions[i]);
   if (twice) throw new SourceError(file, `two columns are named ${twice}.`, line);
 
-  return parseRecords(file, text, delimiter, line).map(({ record, info }) => {
+  return parseBody(file, text, delimiter, line).map(({ record, info }) => {
     if (record.slice(headings.length).some(Boolean)) {
       const problem = `it has more cells than the header. Quote any text that holds "${delimiter}".`;
       throw new SourceError(file, problem, info.lines);

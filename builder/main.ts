@@ -4,15 +4,14 @@ import { packageFolder } from '../tools/packageFolder';
 import { buildRegion } from './build';
 import { messageOf } from './errors';
 import type { BuildReport } from './report';
-
-const DEFAULT_SOURCES = '../shared/region';
+import { sourceFolder } from './sources/files';
 
 const USAGE = `Usage: npm run region -- [--sample] [--if-stale]
 
   --sample    Build the fictional sample valley, as happens when there is no source folder.
   --if-stale  Do nothing if the package was built from these sources, lists and code.
 
-  REGION_SOURCES  The folder with the three source files (${DEFAULT_SOURCES}).
+  REGION_SOURCES  The folder with the three source files (${sourceFolder()}).
   REGION_PACKAGE  The folder to write to (.region).`;
 
 function summarise(report: BuildReport): void {
@@ -31,7 +30,7 @@ async function main(): Promise<void> {
   const { values } = parseArgs({ options: { sample: flag, 'if-stale': flag, help: flag } });
   if (values.help) return console.log(USAGE);
 
-  const sources = process.env.REGION_SOURCES || DEFAULT_SOURCES;
+  const sources = sourceFolder();
   const hasSources = existsSync(sources);
   if (!hasSources && !values.sample) {
     console.warn(`There is no folder ${sources}, so this is the fictional sample valley.`);

@@ -12,7 +12,7 @@ import { screenPaths, type Finding } from './screen';
 import { cutSegments } from './segments';
 import { openStretches, usefulStretches } from './select';
 import { splitAtJunctions, splitAtPlaces } from './split';
-import type { Ruling, Stretch } from './types';
+import type { Curation, Stretch } from './types';
 
 /** A summit or car park gets a node on the nearest way, if one passes this close. */
 const PLACE_REACH_M = 150;
@@ -66,10 +66,10 @@ function describeWays(kept: Stretch[], unused: Stretch[], hazards: RulingIndex):
 }
 
 /** Turns the source's highways into a network that is safe by default. */
-export function curateNetwork(sources: Sources, rulings: readonly Ruling[]): CuratedNetwork {
+export function curateNetwork(sources: Sources, { rulings, bikeTrails }: Curation): CuratedNetwork {
   const park = findPark(sources);
   const highways = splitAtJunctions(sources.lines.filter(({ tags }) => tags.highway));
-  const allowed = openStretches(highways, park);
+  const allowed = openStretches(highways, park, bikeTrails);
   const carParks = [
     ...sources.points.filter(({ tags }) => tags.amenity === 'parking'),
     ...sources.areas

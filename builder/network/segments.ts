@@ -37,6 +37,11 @@ function cutEvenly(way: FlatSegment): FlatSegment[] {
   return cutLine(line, stepsM.slice(1, -1)).map((piece) => ({ ...way, line: piece }));
 }
 
+/** Two ways may be mapped over the same vertices, or differ only by bends too small to keep. */
+const distinct = (ways: FlatSegment[]): FlatSegment[] => [
+  ...new Map(ways.map((way) => [way.line.join(), way])).values(),
+];
+
 /**
  * Cuts the network into segments. Each way between junctions is cut by its own geometry alone,
  * so its segments keep their ids when anything else changes. A node stays at each of `keptKeys`.
@@ -53,9 +58,8 @@ export function cutSegments(
   }));
   const isAlike = (a: FlatSegment, b: FlatSegment): boolean =>
     a.pathName === b.pathName && a.scramble === b.scramble && a.isSpan === b.isSpan;
-  const segments = joinRuns(ways, (here, key) =>
+  const segments = joinRuns(distinct(ways), (here, key) =>
     here.length === 2 && !keptKeys.has(key) && isAlike(here[0].edge, here[1].edge) ? [[0, 1]] : [],
   ).flatMap((run) => cutEvenly({ ...run[0].edge, line: runLine(run) }));
-  // Two ways may be mapped over the same vertices.
-  return [...new Map(segments.map((segment) => [segment.line.join(), segment])).values()];
+  return distinct(segments);
 }

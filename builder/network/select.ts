@@ -1,58 +1,52 @@
-import FlatQueue from 'flatqueue';
-import { lineLength } from '@shared/geo';
+import { foldName } from '@shared/search';
+import type { Tags } from '../types';
 import { wayKind, type WayKind } from './access';
-import { deadEnds, edgesByKey, endKeys, farKey } from './graph';
+import { deadEnds, edgesByKey, endKeys } from './graph';
 import { vertex } from './lines';
+import { reachFrom, shortLinks, type Link } from './links';
 import type { Park } from './park';
 import type { Stretch } from './types';
 
 const LONGEST_STREET_LINK_M = 2500;
-/** About eight minutes on the verge. */
-export const LONGEST_FAST_ROAD_LINK_M = 650;
 const LONGEST_DRIVEWAY_LINK_M = 1000;
+/** Twelve minutes beside an A-road, and six beside a trunk route such as the A66. */
+const LONGEST_A_ROAD_LINK_M = 1000;
+const LONGEST_TRUNK_LINK_M = 500;
+/** A quiet way up to this many times as long is better than an A-road. */
+const QUIET_DETOUR = 1.5;
 
 /** The stretches that a walker may use, in the park and its edge. */
-export function openStretches(stretches: readonly Stretch[], park: Park): Stretch[] {
+export function openStretches(
+  stretches: readonly Stretch[],
+  park: Park,
+  bikeTrails: readonly string[],
+): Stretch[] {
+  const bikeNames = new Set(bikeTrails.map(foldName));
+  // Where a bike trail runs along a forest road, walkers share it.
+  const isForBikes = ({ highway, name }: Tags): boolean =>
+    (highway === 'cycleway' || highway === 'path') && bikeNames.has(foldName(name ?? ''));
   return stretches.filter(
     ({ tags, line }) =>
       wayKind(tags) !== 'closed' &&
+      !isForBikes(tags) &&
       park.holdsWithEdge(vertex(line, 0)) &&
       park.holdsWithEdge(vertex(line, line.length - 2)),
   );
 }
 
-/** The stretches on a shortest way, of at most `mostM`, from each start to the goals next to it. */
-function shortLinks(
-  stretches: readonly Stretch[],
-  starts: Iterable<number>,
-  goals: ReadonlySet<number>,
-  mostM: number,
-): Set<Stretch> {
-  const meeting = edgesByKey(stretches);
-  const links = new Set<Stretch>();
-  const queue = new FlatQueue<number>();
-  for (const start of starts) {
-    if (!meeting.has(start)) continue;
-    const reached = new Map<number, { lengthM: number; by?: Stretch }>([[start, { lengthM: 0 }]]);
-    queue.push(start, 0);
-    for (let key = queue.pop(); key !== undefined; key = queue.pop()) {
-      if (key !== start && goals.has(key)) continue;
-      for (const by of meeting.get(key) ?? []) {
-        const lengthM = (reached.get(key)?.lengthM ?? 0) + lineLength(by.line);
-        const next = farKey(by, key);
-        if (lengthM > mostM || lengthM >= (reached.get(next)?.lengthM ?? Infinity)) continue;
-        reached.set(next, { lengthM, by });
-        queue.push(next, lengthM);
-      }
-    }
-    for (let key of [...reached.keys()].filter((each) => goals.has(each))) {
-      for (let by = reached.get(key)?.by; by; by = reached.get(key)?.by) {
-        links.add(by);
-        key = farKey(by, key);
-      }
-    }
-  }
-  return links;
+const stretchesOf = (links: Link[]): Stretch[] => [
+  ...new Set(links.flatMap(({ stretches }) => stretches)),
+];
+
+/** The short lengths of A-road that join two stops with no good quiet way between them. */
+function neededVerges(fastRoads: Stretch[], quiet: Stretch[], stops: Set<number>): Stretch[] {
+  const quietMeeting = edgesByKey(quiet);
+  const isNeeded = ({ start, goal, lengthM, stretches }: Link): boolean => {
+    const isTrunk = stretches.some(({ tags }) => tags.highway?.startsWith('trunk'));
+    if (isTrunk && lengthM > LONGEST_TRUNK_LINK_M) return false;
+    return !reachFrom(quietMeeting, start, lengthM * QUIET_DETOUR).has(goal);
+  };
+  return stretchesOf(shortLinks(fastRoads, stops, stops, LONGEST_A_ROAD_LINK_M).filter(isNeeded));
 }
 
 /**
@@ -74,20 +68,24 @@ export function usefulStretches(
   };
 
   // Many public paths end at a farm, and go on by its drive.
-  const pathTips = [...edgesByKey(ofKind('path', 'lane', 'street', 'fastRoad'))]
+  const publicWays = edgesByKey(ofKind('path', 'lane', 'street', 'fastRoad'));
+  const pathTips = [...publicWays]
     .filter(([, here]) => here.length === 1 && kindOf.get(here[0]) === 'path')
     .map(([key]) => key);
-  const publicKeys = new Set(ofKind('path', 'lane', 'street', 'fastRoad').flatMap(endKeys));
-  const drives = shortLinks(ofKind('driveway'), pathTips, publicKeys, LONGEST_DRIVEWAY_LINK_M);
+  const drives = stretchesOf(
+    shortLinks(ofKind('driveway'), pathTips, new Set(publicWays.keys()), LONGEST_DRIVEWAY_LINK_M),
+  );
 
   const wanted = keysOf([...ofKind('path'), ...drives]);
   const through = keysOf([...ofKind('path', 'lane', 'fastRoad'), ...drives]);
-  const streets = shortLinks(ofKind('street'), wanted, through, LONGEST_STREET_LINK_M);
+  const streets = stretchesOf(shortLinks(ofKind('street'), wanted, through, LONGEST_STREET_LINK_M));
 
-  const all = withoutDeadRoads([...ofKind('path', 'lane', 'fastRoad'), ...drives, ...streets]);
-  const quiet = all.filter((stretch) => kindOf.get(stretch) !== 'fastRoad');
-  const stops = keysOf(quiet);
-  const verges = shortLinks(ofKind('fastRoad'), stops, stops, LONGEST_FAST_ROAD_LINK_M);
+  const quiet = withoutDeadRoads([
+    ...ofKind('path', 'lane', 'fastRoad'),
+    ...drives,
+    ...streets,
+  ]).filter((stretch) => kindOf.get(stretch) !== 'fastRoad');
+  const verges = neededVerges(ofKind('fastRoad'), quiet, keysOf(quiet));
   const kept = new Set(withoutDeadRoads([...quiet, ...verges]));
   return stretches.filter((stretch) => kept.has(stretch));
 }

@@ -17,3 +17,9 @@ export interface Corridor {
 export interface Ruling extends Corridor, Scramble {
   use: 'walk' | 'scramble' | 'leftOut';
 }
+
+export interface Curation {
+  rulings: Ruling[];
+  /** Bike trails weave among the footpaths, so no corridor could hold one. They go by name. */
+  bikeTrails: string[];
+}

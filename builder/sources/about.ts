@@ -42,8 +42,8 @@ export function cragNote(lines: readonly SourceLine[], hills: readonly Hill[]): 
     .map(({ name }) => name.split(/ \[| - /)[0]);
   if (outside.length === 0) return 'Not every crag is mapped.';
   const fells =
-    outside.length > 5 ? [...outside.slice(0, 4), `${outside.length - 4} more`] : outside;
-  return `No crags are mapped on ${listed(fells)} of the Wainwright fells. Elsewhere, not every crag is mapped.`;
+    outside.length > 5 ? [...outside.slice(0, 4), `${outside.length - 4} other fells`] : outside;
+  return `No crags are mapped around ${listed(fells)}. Elsewhere, not every crag is mapped.`;
 }
 
 export function describeSources(files: SourceFiles, cragsNote: string): RegionAbout {

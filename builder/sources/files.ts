@@ -2,6 +2,8 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { SourceError } from '../errors';
 
+export const sourceFolder = (): string => process.env.REGION_SOURCES || '../shared/region';
+
 export interface SourceFiles {
   osm: string;
   terrain: string;
