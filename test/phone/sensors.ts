@@ -50,7 +50,11 @@ jest.mock('expo-location', () => {
       : { ios: { scope, accuracy: rough ? 'reduced' : 'full' } };
     return { ...mockPermission(granted), ...details };
   };
-  const background = async () => mockPermission(mockSystem.access === 'always');
+  // With "while using" given, both systems will still put the question about "always".
+  const background = async () =>
+    mockSystem.access === 'whileUsing'
+      ? { status: 'undetermined', granted: false, canAskAgain: true, expires: 'never' }
+      : mockPermission(mockSystem.access === 'always');
   const request = (read) => async () => {
     if ((await read()).canAskAgain) {
       mockSystem.timesAsked++;

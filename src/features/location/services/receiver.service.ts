@@ -72,7 +72,9 @@ async function settleWatch(isWanted: boolean): Promise<void> {
 function settle(): Promise<void> {
   return inTurn(async () => {
     const usable = isUsable(useLocationState.getState().access);
-    if (isTrackingWanted !== null) await settleTracking(usable && isTrackingWanted);
+    // A walk's task is left in place while location is off, as it could not restart from a pocket.
+    if (isTrackingWanted && !usable) isTracking = null;
+    else if (isTrackingWanted !== null) await settleTracking(isTrackingWanted);
     await settleWatch(usable && (viewers > 0 || useLocationState.getState().isForegroundOnly));
   });
 }
