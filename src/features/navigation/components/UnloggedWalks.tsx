@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { format, parseISO } from 'date-fns';
+import { memo } from 'react';
+import { useLocationClock } from '@features/location';
+import { useSettings } from '@features/settings';
+import { ActionButton, ask, attempt, Callout } from '@shared/components';
+import { palette } from '@shared/design';
+import { formatDistance, formatDuration } from '@shared/units';
+import { ABANDON_AFTER_MS } from '../rules/session';
+import { discardWalk, figuresToLog } from '../services/unlogged.service';
+import { carryOn } from '../services/walk.service';
+import { useWalk } from '../store/walk.store';
+import type { WalkRecord } from '../types';
+
+async function confirmDiscard(record: WalkRecord): Promise<void> {
+  const isSure = await ask({
+    title: 'Discard this walk?',
+    message: `The figures and track of “${record.name}” will be deleted. The route is kept.`,
+    action: 'Discard',
+    destructive: true,
+  });
+  if (isSure) await attempt(() => discardWalk(record), 'The walk could not be discarded.');
+}
+
+function UnloggedWalk({ record }: { record: WalkRecord }) {
+  const navigation = useNavigation();
+  const units = useSettings((settings) => settings.units);
+  const isWalking = useWalk((state) => state.walk !== null);
+  const now = useLocationClock(60_000);
+  const { name, date, session } = record;
+  const canCarryOn =
+    !isWalking && session.state === 'finished' && now - session.clockAt < ABANDON_AFTER_MS;
+  const summary = [
+    format(parseISO(date), 'EEE d MMM'),
+    formatDistance(session.odometer.trackedM, units),
+    formatDuration(session.activeMs / 60_000),
+  ].join(' · ');
+
+  const log = async (): Promise<void> =>
+    navigation.navigate('LogEntry', { walk: await figuresToLog(record) });
+  const resume = async (): Promise<void> => {
+    await carryOn(record);
+    navigation.navigate('Navigate');
+  };
+
+  return (
+    <Callout tone="info" icon="walk" title={`Not logged yet: ${name}`} message={summary}>
+      <ActionButton
+        label="Log it"
+        accessibilityLabel={`Log it: ${name}`}
+        colour={palette.purple}
+        onPress={() => void attempt(log, 'The walk could not be opened.')}
+      />
+      {canCarryOn && (
+        <ActionButton
+          look="plain"
+          label="Carry on"
+          accessibilityLabel={`Carry on: ${name}`}
+          colour={palette.purple}
+          onPress={() => void attempt(resume, 'The walk could not be taken up again.')}
+        />
+      )}
+      <ActionButton
+        look="plain"
+        label="Discard"
+        accessibilityLabel={`Discard: ${name}`}
+        colour={palette.red}
+        onPress={() => void confirmDiscard(record)}
+      />
+    </Callout>
+  );
+}
+
+/** Finished or abandoned walks that are not in the logbook yet. */
+export const UnloggedWalks = memo(function UnloggedWalks() {
+  const unlogged = useWalk((state) => state.unlogged);
+  return unlogged.map((record) => <UnloggedWalk key={record.id} record={record} />);
+});

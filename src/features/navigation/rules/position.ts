@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { gridDistance, type GridPoint } from '@shared/geo';
+
+export const pointSchema = z.object({ x: z.number(), y: z.number() });
+export const timedPointSchema = pointSchema.extend({ t: z.number() });
+
+export const positionSchema = z.object({
+  /** Fixes from before this are stale or repeats. */
+  notBefore: z.number(),
+  /** The last accepted fix. */
+  fix: timedPointSchema.nullable(),
+  /** Where the walker is thought to be, with the jitter smoothed away. */
+  steady: pointSchema.extend({ noiseM: z.number(), didStray: z.boolean() }).nullable(),
+  /** Fixes that are impossibly far from the last accepted one, but agree with each other. */
+  doubted: timedPointSchema.extend({ count: z.number() }).nullable(),
+});
+
+export type Position = z.infer<typeof positionSchema>;
+export type TimedPoint = z.infer<typeof timedPointSchema>;
+
+/** An accepted fix, as progress and the odometer see it. */
+export interface Sighting extends TimedPoint {
+  /** The jitter that is left after smoothing. */
+  noiseM: number;
+  /** Seconds since the fix before, or null where the walker's way here is unknown. */
+  afterS: number | null;
+}
+
+const WORST_ACCURACY_M = 50;
+/** A fix that the receiver already held when the walk began is good for this long. */
+const CACHED_FIX_MS = 30_000;
+/** Twice a brisk walk. */
+const TOP_SPEED_M_PER_S = 3;
+/** A fix may land this far away at once: enough to go from 80 m left of a route to 80 m right. */
+const JUMP_M = 200;
+/** So many agreeing fixes show that it was the accepted position that was wrong. */
+const FIXES_TO_BELIEVE = 5;
+/** Cuts jitter to a third at a fix every two seconds, and trails a walker by about 12 m. */
+const SMOOTHING_S = 10;
+/** Honest jitter stays within this many times the stated accuracy. */
+const STRAY_ACCURACIES = 3.5;
+const LEAST_STRAY_M = 25;
+
+/** No position yet: for a start, a resume or a change of clock. */
+export function awaitFix(now: number): Position {
+  return { notBefore: now - CACHED_FIX_MS, fix: null, steady: null, doubted: null };
+}
+
+const couldWalk = (from: TimedPoint, to: TimedPoint): boolean =>
+  gridDistance(from, to) <= JUMP_M + (TOP_SPEED_M_PER_S * (to.t - from.t)) / 1000;
+
+function smooth(
+  steady: Position['steady'],
+  { x, y }: GridPoint,
+  accM: number,
+  afterS: number | null,
+): NonNullable<Position['steady']> {
+  if (!steady || afterS === null) return { x, y, noiseM: accM, didStray: false };
+  const leashM = Math.max(LEAST_STRAY_M, STRAY_ACCURACIES * accM) + TOP_SPEED_M_PER_S * afterS;
+  if (gridDistance(steady, { x, y }) > leashM) {
+    // One stray fix is a reflection off a crag. Two running are where the walker is.
+    return steady.didStray ? { ...steady, x, y } : { ...steady, didStray: true };
+  }
+  const weight = 1 - Math.exp(-afterS / SMOOTHING_S);
+  return {
+    x: steady.x + (x - steady.x) * weight,
+    y: steady.y + (y - steady.y) * weight,
+    noiseM: Math.hypot(steady.noiseM * (1 - weight), accM * weight),
+    didStray: false,
+  };
+}
+
+/** Takes in a fix. There is no sighting for one that is poor, stale, repeated or impossible. */
+export function screenFix(
+  position: Position,
+  fix: TimedPoint,
+  accM: number,
+): { position: Position; sighting: Sighting | null } {
+  const isGood = accM <= WORST_ACCURACY_M && Number.isFinite(fix.x + fix.y);
+  if (!isGood || !(fix.t >= position.notBefore)) return { position, sighting: null };
+
+  const { fix: last, doubted } = position;
+  const isJump = last !== null && !couldWalk(last, fix);
+  if (isJump) {
+    if (doubted && fix.t <= doubted.t) return { position, sighting: null };
+    const count = doubted && couldWalk(doubted, fix) ? doubted.count + 1 : 1;
+    if (count < FIXES_TO_BELIEVE) {
+      return { position: { ...position, doubted: { ...fix, count } }, sighting: null };
+    }
+  }
+  const afterS = last && !isJump ? (fix.t - last.t) / 1000 : null;
+  const steady = smooth(position.steady, fix, accM, afterS);
+  return {
+    position: { notBefore: fix.t + 1, fix, steady, doubted: null },
+    sighting: { x: steady.x, y: steady.y, t: fix.t, noiseM: steady.noiseM, afterS },
+  };
+}

@@ -1,0 +1,173 @@
+import fc from 'fast-check';
+import {
+  courseThrough,
+  expectNear,
+  fixAt,
+  LOOP,
+  NINE_AM,
+  STRAIGHT,
+  Walker,
+} from '../testing/walker';
+import { outlook } from './outlook';
+import {
+  beginSession,
+  finish,
+  isOver,
+  passTime,
+  pause,
+  resume,
+  reverse,
+  sessionSchema,
+  takeFixes,
+} from './session';
+import { wayBack } from './wayBack';
+
+const HOUR = 3_600_000;
+const straight = courseThrough(STRAIGHT);
+const setOut = (): Walker => new Walker(straight).walk([500, 0]);
+
+test('acceptance 6: three fixes 80 m off the route are off route, and one at 30 m clears it', () => {
+  const walker = setOut();
+  const states = [80, 80, 80, 50, -30].map((north) => walker.appear([500, north], 1).session.state);
+  expect(states).toEqual(['active', 'active', 'offRoute', 'offRoute', 'active']);
+});
+
+test('the three must be consecutive, and no worse than 50 m', () => {
+  const walker = setOut();
+  for (const north of [80, 80, 55, 80, 80]) walker.appear([500, north]);
+  expect(walker.appear([500, 80], 5, 51).session.state).toBe('active');
+  expect(walker.appear([500, 80], 5, 50).session.state).toBe('offRoute');
+  expect(wayBack(walker.session, 'metric')?.body).toMatch(/^The route is 80 m south in a straight/);
+});
+
+test('a far start is told so at the first fix', () => {
+  expect(wayBack(new Walker(straight, [-3000, 0]).session, 'imperial')).toEqual({
+    title: 'You are starting far from the route',
+    body: 'The route is 1.9 mi east in a straight line, which may cross a crag.',
+  });
+});
+
+test('L2: a fix at 0,0 and a 5 km jump change neither totals nor banner', () => {
+  const walker = setOut();
+  const { progress, odometer } = walker.session;
+  walker.now += 1000;
+  walker.send({ lat: 0, lon: 0, t: walker.now, accM: 5 });
+  for (let i = 0; i < 3; i++) walker.appear([500, 5000], 1, 5);
+  expect(walker.session).toMatchObject({ state: 'active', fixesOffRoute: 0, progress, odometer });
+});
+
+test('a wrong first fix is given up when five others agree, and adds no distance', () => {
+  const walker = new Walker(straight, [0, 5000]).appear([0, 0]).walk([500, 0]);
+  expect(walker.session.state).toBe('active');
+  expectNear(walker.odometer.trackedM, 470, 30);
+});
+
+test('L5: one walk gives the same session fed singly or in batches of 50', () => {
+  const walker = new Walker(courseThrough(LOOP), [0, 0], { noiseM: 6 });
+  walker.walk([900, 0], [1200, 250], [1500, 0]).stand(10).walk([2500, 0], [2500, 400]);
+  let session = beginSession(NINE_AM);
+  const states = new Set<string>();
+  for (let i = 0; i < walker.fixes.length; i += 50) {
+    const batch = walker.fixes.slice(i, i + 50);
+    ({ session } = takeFixes(walker.guide, session, batch, batch.at(-1)!.t));
+    expect(session).toEqual(walker.history[i + batch.length - 1]);
+    states.add(session.state);
+  }
+  expect([...states]).toEqual(['active', 'offRoute']);
+});
+
+test('L6: an off-route fix delivered three times counts once', () => {
+  const walker = setOut().appear([500, 80]);
+  const fix = walker.fixes.at(-1)!;
+  expect(walker.send(fix).send(fix, fix).session).toMatchObject({
+    state: 'active',
+    fixesOffRoute: 1,
+  });
+});
+
+test('L7: a shuffled batch is sorted, and an older fix changes nothing', () => {
+  const { guide, fixes, session, now } = setOut();
+  const shuffled = fc.sample(fc.shuffledSubarray(fixes, { minLength: fixes.length }), {
+    seed: 7,
+  })[0];
+  expect(takeFixes(guide, beginSession(NINE_AM), shuffled, now).session).toEqual(session);
+  const late = takeFixes(guide, session, [fixAt([400, 90], now - 1)], now);
+  expect(late).toEqual({ session, accepted: [], track: [] });
+});
+
+test('L8: a first fix that is 3 hours old and 40 km away is ignored', () => {
+  const session = beginSession(NINE_AM);
+  const stale = fixAt([40_000, 0], NINE_AM - 3 * HOUR);
+  expect(takeFixes(setOut().guide, session, [stale], NINE_AM).session).toEqual(session);
+});
+
+test('a pause counts neither its time nor its ground, and progress catches up after it', () => {
+  const walker = setOut();
+  walker.session = pause(walker.session);
+  walker.walk([1500, 0]);
+  walker.session = resume(passTime(walker.session, walker.now), walker.now);
+  walker.walk([2000, 0]);
+  expectNear(walker.session.activeMs, 12 * 60_000, 1000);
+  expectNear(walker.odometer.trackedM, 980, 30);
+  expectNear(walker.left.remainingM, 8000, 20);
+});
+
+test('after 12 hours with no fix a session is abandoned, and ends at its last fix', () => {
+  const { session, now } = setOut();
+  expect(passTime(session, now + 12 * HOUR - 1).state).toBe('active');
+  expect(passTime(pause(session), now + 12 * HOUR).state).toBe('abandoned');
+  const abandoned = passTime(passTime(session, now + HOUR), now + 12 * HOUR);
+  expect(finish(abandoned)).toMatchObject({ state: 'finished', activeMs: session.activeMs });
+});
+
+test.each([HOUR, 9000 * HOUR])('a clock set back by %i ms and put right loses nothing', (byMs) => {
+  const walker = setOut();
+  walker.now -= byMs;
+  walker.walk([1000, 0]);
+  walker.now += byMs;
+  walker.walk([1500, 0]);
+  expect(walker.session.state).toBe('active');
+  expectNear(walker.session.activeMs, 18 * 60_000, 15_000);
+  expectNear(walker.odometer.trackedM, 1450, 60);
+  expect(walker.odometer.stoppedSeconds).toBeLessThan(60);
+});
+
+test('whatever happens, a session stays storable and its figures stay possible', () => {
+  const metres = fc.oneof(fc.integer({ min: -90, max: 90 }), fc.integer({ min: -3000, max: 3000 }));
+  const event = fc.record({
+    kind: fc.constantFrom('fix', 'fix', 'fix', 'walk', 'pause', 'resume', 'resume', 'reverse'),
+    east: metres,
+    north: metres,
+    afterS: fc.constantFrom(-4000, -1, 0, 1, 1, 5, 60, 900, 20_000),
+    accM: fc.constantFrom(0, 5, 50, 300, NaN),
+  });
+  const course = courseThrough(LOOP, ([east]) => east / 10);
+  fc.assert(
+    fc.property(fc.array(event, { maxLength: 40, size: 'max' }), (events) => {
+      const walker = new Walker(course, [0, 0], { everyS: 30 });
+      for (const { kind, east, north, afterS, accM } of events) {
+        const before = walker.session;
+        const to: [number, number] = [walker.spot[0] + east, walker.spot[1] + north];
+        if (kind === 'fix') walker.appear(to, afterS, accM);
+        if (kind === 'walk') walker.walk(to);
+        if (kind === 'pause') walker.session = pause(before);
+        if (kind === 'resume') walker.session = resume(before, walker.now);
+        if (kind === 'reverse') walker.session = reverse(walker.guide, before);
+        const { session, guide, now } = walker;
+        const left = outlook(guide, session, 1, now);
+        expect(sessionSchema.safeParse(JSON.parse(JSON.stringify(session))).success).toBe(true);
+        expect(session.odometer.trackedM).toBeGreaterThanOrEqual(before.odometer.trackedM);
+        expect(session.odometer.movingSeconds).toBeGreaterThanOrEqual(
+          before.odometer.movingSeconds,
+        );
+        if (before.state === 'paused')
+          expect(session.odometer.trackedM).toBe(before.odometer.trackedM);
+        if (isOver(before)) expect(session.state).toBe(before.state);
+        expectNear(left.remainingM, guide.totals.distanceM / 2, guide.totals.distanceM / 2 + 0.01);
+        expect(left.remainingMinutes).toBeLessThanOrEqual(guide.totals.minutes * 2.01);
+        expect(left.arrivalWithStops).toBeGreaterThanOrEqual(left.arrival);
+      }
+    }),
+    { seed: 4, numRuns: 100 },
+  );
+});

@@ -1,0 +1,19 @@
+import { create } from 'zustand';
+import type { Walk, WalkRecord } from '../types';
+
+interface WalkState {
+  /** The one that is active, paused or off route. */
+  walk: Walk | null;
+  /** Finished or abandoned, and not in the logbook yet. Newest first. */
+  unlogged: WalkRecord[];
+  /** The last write failed. What it held goes with the next. */
+  isUnsaved: boolean;
+  canAlert: boolean;
+}
+
+export const useWalk = create<WalkState>(() => ({
+  walk: null,
+  unlogged: [],
+  isUnsaved: false,
+  canAlert: true,
+}));

@@ -1,0 +1,136 @@
+import { lineLength, toLatLon, type GridPoint } from '@shared/geo';
+import type { Course } from '@walking';
+import { seededRandom } from '../../../../bench/measure';
+import type { Fix } from '../../location/types';
+import { Guide } from '../rules/guide';
+import type { TrackPoint } from '../rules/odometer';
+import { outlook } from '../rules/outlook';
+import { beginSession, takeFixes, type Session } from '../rules/session';
+
+/** Metres east and north of an origin in the sample valley. */
+export type Spot = [number, number];
+
+export const NINE_AM = Date.parse('2026-06-01T08:00:00Z');
+export const at = ([east, north]: Spot): GridPoint => ({ x: 278_000 + east, y: 443_000 + north });
+export const fixAt = (spot: Spot, t: number, accM = 10): Fix => ({
+  ...toLatLon(at(spot)),
+  t,
+  accM,
+});
+
+function between(spots: Spot[], stepM: number): Spot[] {
+  const steps = spots.slice(1).flatMap(([x, y], i) => {
+    const [fromX, fromY] = spots[i];
+    const count = Math.ceil(Math.hypot(x - fromX, y - fromY) / stepM);
+    return Array.from({ length: count }, (_, k): Spot => {
+      const share = (k + 1) / count;
+      return [fromX + (x - fromX) * share, fromY + (y - fromY) * share];
+    });
+  });
+  return [spots[0], ...steps];
+}
+
+export function courseThrough(spots: Spot[], heightAt: (spot: Spot) => number = () => 100): Course {
+  const samples = between(spots, 25);
+  const line = samples.map(at).flatMap(({ x, y }) => [x, y]);
+  let soFarM = 0;
+  const alongM = samples.map((_, i) => (soFarM += lineLength(line.slice(i * 2 - 2, i * 2 + 2))));
+  const stops = [
+    { label: 'Start', alongM: 0 },
+    { label: 'End', alongM: soFarM },
+  ];
+  return { line, profile: { alongM, heightM: samples.map(heightAt) }, stops, scrambles: [] };
+}
+
+// prettier-ignore
+export const LOOP: Spot[] = [[0, 0], [2500, 0], [2500, 2500], [0, 2500], [0, 0]];
+// prettier-ignore
+export const OUT_AND_BACK: Spot[] = [[0, 0], [4000, 0], [0, 0]];
+// prettier-ignore
+export const STRAIGHT: Spot[] = [[0, 0], [10_000, 0]];
+
+interface Gait {
+  kmPerHour?: number;
+  everyS?: number;
+  /** The standard deviation of each fix's error, east and north. */
+  noiseM?: number;
+}
+
+/** Someone on a course, whose fixes go one at a time through the session's rules. */
+export class Walker {
+  readonly guide: Guide;
+  readonly fixes: Fix[] = [];
+  readonly track: TrackPoint[] = [];
+  /** The session after each fix. */
+  readonly history: Session[] = [];
+  session = beginSession(NINE_AM);
+  now = NINE_AM;
+  private readonly random: () => number;
+
+  constructor(
+    course: Course,
+    public spot: Spot = [0, 0],
+    readonly gait: Gait = {},
+    seed = 1,
+  ) {
+    this.guide = new Guide(course);
+    this.random = seededRandom(seed * 7919);
+    this.report(0);
+  }
+
+  get left() {
+    return outlook(this.guide, this.session, 1, this.now);
+  }
+
+  get odometer() {
+    return this.session.odometer;
+  }
+
+  send(...fixes: Fix[]): this {
+    const { session, track } = takeFixes(this.guide, this.session, fixes, this.now);
+    this.session = session;
+    this.history.push(session);
+    this.fixes.push(...fixes);
+    this.track.push(...track);
+    return this;
+  }
+
+  /** One fix at a spot, some seconds on. */
+  appear(spot: Spot, afterS = 5, accM = 10): this {
+    this.spot = spot;
+    this.now += afterS * 1000;
+    return this.send(fixAt(spot, this.now, accM));
+  }
+
+  walk(...spots: Spot[]): this {
+    const { kmPerHour = 5, everyS = 5 } = this.gait;
+    const speed = kmPerHour / 3.6;
+    for (const next of between([this.spot, ...spots], speed * everyS).slice(1)) {
+      const seconds = Math.hypot(next[0] - this.spot[0], next[1] - this.spot[1]) / speed;
+      this.spot = next;
+      this.report(seconds);
+    }
+    return this;
+  }
+
+  stand(minutes: number): this {
+    const { everyS = 5 } = this.gait;
+    for (let s = 0; s < minutes * 60; s += everyS) this.report(everyS);
+    return this;
+  }
+
+  private report(afterS: number): void {
+    const error = (): number =>
+      (this.gait.noiseM ?? 0) *
+      Math.sqrt(-2 * Math.log(this.random())) *
+      Math.cos(2 * Math.PI * this.random());
+    this.now += Math.round(afterS * 1000);
+    const accM = Math.max(10, this.gait.noiseM ?? 0);
+    this.send(fixAt([this.spot[0] + error(), this.spot[1] + error()], this.now, accM));
+  }
+}
+
+export function expectNear(value: number, wanted: number, margin: number): void {
+  expect(value).toBeGreaterThanOrEqual(wanted - margin);
+  expect(value).toBeLessThanOrEqual(wanted + margin);
+}
