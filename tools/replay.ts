@@ -1,0 +1,39 @@
+import { isPosition } from '@features/location/rules/fixes';
+import { Guide } from '@features/navigation/rules/guide';
+import { outlook } from '@features/navigation/rules/outlook';
+import { beginSession, takeFixes } from '@features/navigation/rules/session';
+import { planFromArguments, runCommand } from './command';
+import { readGpx } from './gpx';
+import { readRegion } from './packageFolder';
+
+const ACCURACY_M = 10;
+const PACE_FACTOR = 1;
+
+const iso = (t: number): string => new Date(t).toISOString();
+const tenths = (value: number): number => Math.round(value * 10) / 10;
+
+void runCommand(([file, ...points]) => {
+  if (points.length === 0)
+    throw new Error('Usage: npm run -s replay -- FIXES.gpx LAT,LON LAT,LON …');
+  const fixes = readGpx(file)
+    .flatMap(({ lat, lon, t }) => (t === undefined ? [] : { lat, lon, t, accM: ACCURACY_M }))
+    .sort((a, b) => a.t - b.t);
+  if (fixes.length === 0) throw new Error(`No point in ${file} has a <time>, so it has no fixes.`);
+  const guide = new Guide(planFromArguments(readRegion(), points));
+
+  let session = beginSession(fixes[0].t);
+  for (const fix of fixes) {
+    ({ session } = takeFixes(guide, session, [fix].filter(isPosition), fix.t));
+    const left = outlook(guide, session, PACE_FACTOR, fix.t);
+    const line = {
+      t: iso(fix.t),
+      state: session.state,
+      remainingM: tenths(left.remainingM),
+      remainingMinutes: tenths(left.remainingMinutes),
+      arrivalWithStops: iso(left.arrivalWithStops),
+      trackedM: tenths(session.odometer.trackedM),
+      movingSeconds: Math.round(session.odometer.movingSeconds),
+    };
+    console.log(JSON.stringify(line));
+  }
+});
