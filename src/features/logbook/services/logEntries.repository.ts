@@ -3,9 +3,7 @@ import type { LogEntry, LoggedSummit, MonthTotals } from '../types';
 
 const SELECT_ENTRIES = `
   SELECT id, date, title, route_id AS routeId, distance_m AS distanceM, ascent_m AS ascentM,
-    duration_min AS durationMin, notes, source, created_at AS createdAt,
-    (SELECT json_group_array(json_object('id', summit_id, 'name', name))
-      FROM (SELECT * FROM log_summits WHERE entry_id = log_entries.id ORDER BY position)) AS summits
+    duration_min AS durationMin, summits, notes, source, created_at AS createdAt
   FROM log_entries`;
 
 async function selectEntries(clauses: string, params: SqlValue[]): Promise<LogEntry[]> {
@@ -28,27 +26,27 @@ export function readEntries(count: number, after?: LogEntry): Promise<LogEntry[]
 
 export function readMonthTotals(): Promise<MonthTotals[]> {
   return database.all(
-    `SELECT substr(date, 1, 7) AS month, count(*) AS walks, sum(distance_m) AS distanceM,
-       sum(ascent_m) AS ascentM, sum(duration_min) AS durationMin
-     FROM log_entries GROUP BY substr(date, 1, 7)`,
+    `SELECT month, walks, distance_m AS distanceM, ascent_m AS ascentM, duration_min AS durationMin
+     FROM log_months`,
   );
 }
 
 export async function countDistinctSummits(): Promise<number> {
   const row = await database.first<{ summits: number }>(
-    'SELECT count(DISTINCT summit_id) AS summits FROM log_summits',
+    'SELECT count(*) AS summits FROM log_summits',
   );
   return row?.summits ?? 0;
 }
 
-/** Adds the entry, or replaces the one with its id. */
+/** Adds or replaces an entry. INSERT OR REPLACE would skip the trigger that uncounts the old one. */
 export function writeEntry(entry: LogEntry): Promise<void> {
   return database.transaction(async (sql) => {
     await sql.run('DELETE FROM log_entries WHERE id = ?', [entry.id]);
     await sql.run(
       `INSERT INTO log_entries
-         (id, date, title, route_id, distance_m, ascent_m, duration_min, notes, source, created_at)
-       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+         (id, date, title, route_id, distance_m, ascent_m, duration_min,
+          summits, notes, source, created_at)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
       [
         entry.id,
         entry.date,
@@ -57,17 +55,12 @@ export function writeEntry(entry: LogEntry): Promise<void> {
         entry.distanceM,
         entry.ascentM,
         entry.durationMin,
+        JSON.stringify(entry.summits),
         entry.notes,
         entry.source,
         entry.createdAt,
       ],
     );
-    for (const [position, { id, name }] of entry.summits.entries()) {
-      await sql.run(
-        'INSERT INTO log_summits (entry_id, position, summit_id, name) VALUES (?, ?, ?, ?)',
-        [entry.id, position, id, name],
-      );
-    }
   });
 }
 
