@@ -12,7 +12,7 @@ import { appendPlace, returnToStart } from '../services/planEdits.service';
 import { HeightProfile } from './HeightProfile';
 import { NextStops } from './NextStops';
 import { PlaceFinder } from './PlaceFinder';
-import { PlanWarnings, ScrambleOffers } from './PlanNotices';
+import { GapWarning, ScrambleOffers, ScrambleWarnings } from './PlanNotices';
 import { StopList } from './StopList';
 
 interface PlanDetailsProps {
@@ -55,7 +55,7 @@ export const PlanDetails = memo(function PlanDetails({
               : 'Tap a marker, or press and hold any path. A route needs at least 2 waypoints.'}
           </Text>
         )}
-        <PlanWarnings plan={plan} />
+        <GapWarning plan={plan} />
         <View style={styles.buttons}>
           {lacksStart && (
             <ActionButton
@@ -87,6 +87,7 @@ export const PlanDetails = memo(function PlanDetails({
       <View style={styles.inset}>
         <ScrambleOffers plan={plan} />
         {planProblem(charted) === null && <HeightProfile plan={charted} />}
+        <ScrambleWarnings plan={plan} />
       </View>
       <View style={styles.stops}>
         <StopList plan={plan} scroller={scroller} />
@@ -99,7 +100,7 @@ export const PlanDetails = memo(function PlanDetails({
 });
 
 const styles = StyleSheet.create({
-  content: { gap: space.sm, paddingVertical: space.xs },
+  content: { gap: space.sm, paddingTop: space.xs },
   inset: { gap: space.sm, paddingHorizontal: space.lg },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1, paddingHorizontal: space.sm },

@@ -5,23 +5,23 @@ import { planProblem, type Plan } from '@walking';
 import { scrambleOffer } from '../rules/scrambleOffer';
 import { insertAfter, tryEdit } from '../services/planEdits.service';
 
-/** Names the scrambles that a plan takes, and any gap that stops it being saved. */
-export const PlanWarnings = memo(function PlanWarnings({ plan }: { plan: Plan }) {
-  const scrambles = new Set(plan.legs.flatMap((leg) => leg?.scrambles ?? []));
+/** Names the gap, if there is one, that stops a plan being saved. */
+export const GapWarning = memo(function GapWarning({ plan }: { plan: Plan }) {
+  if (!plan.legs.includes(null)) return null;
   return (
-    <>
-      {plan.legs.includes(null) && (
-        <Callout
-          tone="error"
-          title={planProblem(plan) ?? ''}
-          message="Remove or move one of them to save this route."
-        />
-      )}
-      {[...scrambles].map(({ name, reason }) => (
-        <Callout key={name} tone="warning" title={`Scramble: ${name}`} message={reason} />
-      ))}
-    </>
+    <Callout
+      tone="error"
+      title={planProblem(plan) ?? ''}
+      message="Remove or move one of them to save this route."
+    />
   );
+});
+
+/** Says what each scramble that a plan takes is like. */
+export const ScrambleWarnings = memo(function ScrambleWarnings({ plan }: { plan: Plan }) {
+  return [...new Set(plan.legs.flatMap((leg) => leg?.scrambles ?? []))].map(({ name, reason }) => (
+    <Callout key={name} tone="warning" title={`${name} is a scramble`} message={reason} />
+  ));
 });
 
 /** Names the scrambles that legs go round, and offers each. */

@@ -2,10 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Text } from 'react-native-paper';
-import { RouteTotals } from '@features/routes';
+import { RouteTotals, ScrambleTag } from '@features/routes';
 import { commonStyles, Glyph } from '@shared/components';
 import { palette, radius, shadow, size, space } from '@shared/design';
-import type { Plan } from '@walking';
+import { scrambleNames, type Plan } from '@walking';
 
 /** The totals alone, half the screen, or nearly all of it. */
 export type PanelSize = 'low' | 'half' | 'tall';
@@ -43,7 +43,7 @@ export const PlanPanel = memo(function PlanPanel({
       </Text>
     );
   return (
-    <View style={[styles.panel, panelSize !== 'low' && commonStyles.fill]}>
+    <View style={styles.panel}>
       <GestureDetector
         gesture={Gesture.Race(
           swipe(Directions.UP, RAISED[panelSize]),
@@ -52,6 +52,9 @@ export const PlanPanel = memo(function PlanPanel({
       >
         <View style={styles.head}>
           {summary}
+          <View style={styles.tag}>
+            <ScrambleTag names={scrambleNames(plan.legs.filter((leg) => leg !== null))} />
+          </View>
           {onResize && (
             <Pressable
               role="button"
@@ -71,6 +74,8 @@ export const PlanPanel = memo(function PlanPanel({
 
 const styles = StyleSheet.create({
   panel: {
+    flexGrow: 1,
+    flexShrink: 1,
     borderTopLeftRadius: radius.xxl,
     borderTopRightRadius: radius.xxl,
     backgroundColor: palette.surface,
@@ -82,6 +87,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.xs,
     paddingHorizontal: space.sm,
   },
+  tag: { alignSelf: 'center', maxWidth: '100%', marginTop: 2 },
   title: { paddingHorizontal: space.sm, fontSize: 20 },
   grip: { position: 'absolute', inset: 0, alignItems: 'center' },
 });

@@ -30,8 +30,6 @@ const SUGGESTIONS = 14;
 const WIDE_WINDOW = 800;
 const SIDE_PANEL_WIDTH = 400;
 const HALF_PANEL_SHARE = 0.39;
-const LOW_PANEL_HEIGHT = 70;
-const EMPTY_PANEL_HEIGHT = 160;
 
 function Planner({ region, navigation, route }: TabProps<'Planner'> & { region: Region }) {
   const plan = planOf(
@@ -48,21 +46,20 @@ function Planner({ region, navigation, route }: TabProps<'Planner'> & { region: 
   const [initialBounds] = useState(() => planBounds(plan));
   const [isSaving, setIsSaving] = useState(false);
   const [chosenSize, setChosenSize] = useState<PanelSize>('half');
+  // What the panel covers of the map. A tall one hides it all, so the map is left as it was.
+  const [bottom, setBottom] = useState(0);
 
   const window = useWindowDimensions();
   const isWide = window.width >= WIDE_WINDOW;
   const toolbarTop = useSafeAreaInsets().top + space.sm;
   const top = toolbarTop + TOOLBAR_HEIGHT;
   const panelSize = isWide ? 'tall' : chosenSize;
-  const halfHeight =
-    plan.waypoints.length > 0
-      ? Math.round(window.height * HALF_PANEL_SHARE)
-      : EMPTY_PANEL_HEIGHT * window.fontScale;
-  const bottom = isWide ? 0 : panelSize === 'low' ? LOW_PANEL_HEIGHT : halfHeight;
-  const covered = useMemo(() => ({ top: isWide ? 0 : top, bottom }), [isWide, top, bottom]);
-  const panelFrame = { low: {}, half: { height: halfHeight }, tall: { top: top + space.sm } }[
-    panelSize
-  ];
+  const covered = useMemo(() => (isWide ? undefined : { top, bottom }), [isWide, top, bottom]);
+  const panelFrame = {
+    low: {},
+    half: { maxHeight: Math.round(window.height * HALF_PANEL_SHARE) },
+    tall: { top: top + space.sm },
+  }[panelSize];
 
   return (
     <View style={commonStyles.fill}>
@@ -83,7 +80,10 @@ function Planner({ region, navigation, route }: TabProps<'Planner'> & { region: 
       <View style={[styles.over, styles.toolbar, { top: toolbarTop }, isWide && styles.side]}>
         <PlanToolbar plan={plan} onSave={() => setIsSaving(true)} />
       </View>
-      <View style={[styles.over, styles.panel, panelFrame, isWide && styles.side]}>
+      <View
+        style={[styles.over, styles.panel, panelFrame, isWide && styles.side]}
+        onLayout={({ nativeEvent }) => panelSize !== 'tall' && setBottom(nativeEvent.layout.height)}
+      >
         <PlanPanel plan={plan} panelSize={panelSize} onResize={isWide ? undefined : setChosenSize}>
           <PlanDetails plan={plan} suggestions={suggestions} editAndShow={editAndShow} />
         </PlanPanel>

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton, ask, attempt } from '@shared/components';
-import { palette } from '@shared/design';
+import { palette, space } from '@shared/design';
 import { copyRoute, discardRoute, renameRoute } from '../services/myRoutes.service';
 import { shareRoute } from '../services/shareRoute.service';
 import type { RouteSummary } from '../types';
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: palette.divider,
   },
-  action: { minWidth: '50%', justifyContent: 'flex-start' },
+  action: { minWidth: '50%', justifyContent: 'flex-start', paddingHorizontal: space.xs },
 });

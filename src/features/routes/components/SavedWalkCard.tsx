@@ -1,11 +1,12 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { ActionButton, Callout, commonStyles, GlyphButton, Tag } from '@shared/components';
-import { palette, space } from '@shared/design';
+import { ActionButton, Callout, commonStyles, GlyphButton } from '@shared/components';
+import { space } from '@shared/design';
 import type { RouteSummary } from '../types';
 import { MoreRouteActions } from './MoreRouteActions';
 import { RouteTotals } from './RouteTotals';
+import { ScrambleTag } from './ScrambleTag';
 
 export type CardAction = 'open' | 'navigate' | 'replan';
 
@@ -37,15 +38,7 @@ export const SavedWalkCard = memo(function SavedWalkCard({ route, onAction }: Sa
         />
       </View>
       {showsMore && <MoreRouteActions route={route} onDone={() => setShowsMore(false)} />}
-      {scrambles.map((scramble) => (
-        <Tag
-          key={scramble}
-          icon="alert-outline"
-          label={`Scramble: ${scramble}`}
-          colour={palette.orangeDark}
-          ground={palette.orangeTint}
-        />
-      ))}
+      <ScrambleTag names={scrambles} />
       <RouteTotals totals={route} />
       {needsReplanning && (
         <Callout
