@@ -55,6 +55,13 @@ export const HeightProfile = memo(function HeightProfile({ plan }: { plan: Plan 
     AXIS_WIDTH,
     width,
   );
+  // A name stands clear of all the ground beneath it, not only of its own summit.
+  const skylineY = (left: number, right: number): number => {
+    const [first, last] = [left, right].map((x) =>
+      Math.round(((x - AXIS_WIDTH) / plotWidth) * (POINTS - 1)),
+    );
+    return yAt(Math.max(base, ...heights.slice(first, last + 1)));
+  };
 
   return (
     <View
@@ -117,7 +124,7 @@ export const HeightProfile = memo(function HeightProfile({ plan }: { plan: Plan 
           <Glyph name="triangle" size={MARK_SIZE} />
         </View>
       ))}
-      {names.map(({ name, left, y, width: nameWidth }) => (
+      {names.map(({ name, left, width: nameWidth }) => (
         <Text
           key={left}
           allowFontScaling={false}
@@ -125,7 +132,11 @@ export const HeightProfile = memo(function HeightProfile({ plan }: { plan: Plan 
           style={[
             styles.text,
             styles.name,
-            { left: left - 10, width: nameWidth + 20, top: y - PLOT_TOP + 2 },
+            {
+              left: left - 10,
+              width: nameWidth + 20,
+              top: skylineY(left, left + nameWidth) - PLOT_TOP + 2,
+            },
           ]}
         >
           {name}
