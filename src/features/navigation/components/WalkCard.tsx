@@ -3,8 +3,7 @@ import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSettings } from '@features/settings';
-import { ActionButton, commonStyles, FigureRow, Tag } from '@shared/components';
-import { ProgressTrack } from '@shared/components/ProgressTrack';
+import { ActionButton, commonStyles, FigureRow, ProgressTrack, Tag } from '@shared/components';
 import { palette, radius, shadow, size, space } from '@shared/design';
 import { toLatLon } from '@shared/geo';
 import {

@@ -32,6 +32,16 @@ test.each([1, 5, 30])('L1: a 1.2 km/h climb, with a fix every %i s, is moving', 
   expectNear(walker.odometer.routeAscentM, 355, 12);
 });
 
+test.each([1, 5, 10, 30])(
+  'L1: a rest mid-walk adds at most the stride in hand (%i s)',
+  (everyS) => {
+    for (const seed of SEEDS) {
+      const walker = new Walker(straight, [0, 0], { noiseM: 10, everyS }, seed).walk([400, 0]);
+      expect(walker.stand(20).odometer.trackedM).toBeLessThan(430);
+    }
+  },
+);
+
 test('a crawl too slow to be called moving still counts its ground', () => {
   const walker = new Walker(straight, [0, 0], { kmPerHour: 0.5 }).walk([500, 0]);
   expectNear(walker.odometer.trackedM, 480, 20);

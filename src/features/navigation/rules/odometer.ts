@@ -18,7 +18,9 @@ export const odometerSchema = z.object({
   /** The last stride's part of that. It joins only if no rest follows, as it may hold the start of one. */
   heldPace: paceSchema.nullable(),
   /** Where the last stride ended. `alongM` is null off the route. */
-  mark: timedPointSchema.extend({ alongM: z.number().nullable() }).nullable(),
+  mark: timedPointSchema
+    .extend({ alongM: z.number().nullable(), mayBeLeft: z.boolean() })
+    .nullable(),
   /** Where that stride began, or null if the walker was not seen to walk it. */
   markBefore: pointSchema.nullable(),
   /** When the walker last moved faster than on foot. */
@@ -53,6 +55,7 @@ const LEAST_STRIDE_M = 20;
 const STRIDE_NOISES = 4;
 const LEAST_STRIDE_FROM_REST_M = 40;
 const STRIDE_NOISES_FROM_REST = 6;
+const BEYOND_DOUBT = 1.5;
 /** 0.9 km/h: under the slowest steady climb. What a stride takes beyond this is time stopped. */
 const MOVING_M_PER_S = 0.25;
 /** A shorter halt is a breather. Leaving those strides out would hide how slow steep ground is. */
@@ -71,10 +74,14 @@ const SPARSE_S = 60;
 /** A stride may hide a hairpin or a turn at a summit. */
 const HIDDEN_BEND_M = 60;
 
+const strideFor = ({ noiseM }: Sighting): number =>
+  Math.max(LEAST_STRIDE_M, STRIDE_NOISES * noiseM);
+
 /** The way that the walker is going, or null until they have been seen to walk. */
-export function travelOf({ markBefore }: Odometer, at: Sighting): GridPoint | null {
+export function travelOf({ mark, markBefore }: Odometer, at: Sighting): GridPoint | null {
   if (!markBefore || at.afterS === null || at.afterS > UNSEEN_S) return null;
-  return { x: at.x - markBefore.x, y: at.y - markBefore.y };
+  const from = mark && gridDistance(mark, at) >= strideFor(at) ? mark : markBefore;
+  return { x: at.x - from.x, y: at.y - from.y };
 }
 
 /** The route between two marks, if that is how the walker went. It beats any line through fixes. */
@@ -97,11 +104,17 @@ function startAfresh(odometer: Odometer, mark: Mark): { odometer: Odometer; trac
   };
 }
 
-function isStride({ markBefore }: Odometer, from: Mark, at: Sighting): boolean {
-  const strideM = Math.max(LEAST_STRIDE_M, STRIDE_NOISES * at.noiseM);
-  const isWalking = markBefore !== null && (at.t - from.t) / 1000 <= strideM / MOVING_M_PER_S;
+/** A stride from rest, or back the way the last one came, must be longer and be seen twice. */
+function judgeStride({ markBefore }: Odometer, from: Mark, at: Sighting): 'no' | 'maybe' | 'yes' {
+  const movedM = gridDistance(from, at);
+  const strideM = strideFor(at);
+  const isWalkingOn =
+    markBefore !== null &&
+    (at.t - from.t) / 1000 <= strideM / MOVING_M_PER_S &&
+    gridDistance(markBefore, at) > gridDistance(markBefore, from) + movedM / 2;
+  if (isWalkingOn) return movedM >= strideM ? 'yes' : 'no';
   const fromRestM = Math.max(LEAST_STRIDE_FROM_REST_M, STRIDE_NOISES_FROM_REST * at.noiseM);
-  return gridDistance(from, at) >= (isWalking ? strideM : fromRestM);
+  return movedM >= BEYOND_DOUBT * fromRestM ? 'yes' : movedM >= fromRestM ? 'maybe' : 'no';
 }
 
 /** Counts the part of a stride that a pause or the finish cuts short. */
@@ -120,9 +133,13 @@ export function measure(
   alongM: number | null,
 ): { odometer: Odometer; track: TrackPoint[] } {
   const { mark: from, heldPace, pace } = odometer;
-  const to = { x: at.x, y: at.y, t: at.t, alongM };
+  const to = { x: at.x, y: at.y, t: at.t, alongM, mayBeLeft: false };
   if (!from || at.afterS === null) return startAfresh(odometer, to);
-  if (!isStride(odometer, from, at)) return { odometer, track: [] };
+  const verdict = judgeStride(odometer, from, at);
+  if (verdict === 'no' || (verdict === 'maybe' && !from.mayBeLeft)) {
+    const mark = { ...from, mayBeLeft: verdict === 'maybe' };
+    return { odometer: { ...odometer, mark }, track: [] };
+  }
 
   const seconds = (to.t - from.t) / 1000;
   const straightM = gridDistance(from, to);

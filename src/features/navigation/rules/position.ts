@@ -35,11 +35,11 @@ const TOP_SPEED_M_PER_S = 3;
 const JUMP_M = 200;
 /** So many agreeing fixes show that it was the accepted position that was wrong. */
 const FIXES_TO_BELIEVE = 5;
-/** Cuts jitter to a third at a fix every two seconds, and trails a walker by about 12 m. */
+/** Cuts jitter to a third at a fix every two seconds, and trails a brisk walker by 15 m. */
 const SMOOTHING_S = 10;
+const TRAILING_M = 15;
 /** Honest jitter stays within this many times the stated accuracy. */
 const STRAY_ACCURACIES = 3.5;
-const LEAST_STRAY_M = 25;
 
 /** No position yet: for a start, a resume or a change of clock. */
 export function awaitFix(now: number): Position {
@@ -56,7 +56,7 @@ function smooth(
   afterS: number | null,
 ): NonNullable<Position['steady']> {
   if (!steady || afterS === null) return { x, y, noiseM: accM, didStray: false };
-  const leashM = Math.max(LEAST_STRAY_M, STRAY_ACCURACIES * accM) + TOP_SPEED_M_PER_S * afterS;
+  const leashM = TRAILING_M + STRAY_ACCURACIES * accM + TOP_SPEED_M_PER_S * afterS;
   if (gridDistance(steady, { x, y }) > leashM) {
     // One stray fix is a reflection off a crag. Two running are where the walker is.
     return steady.didStray ? { ...steady, x, y } : { ...steady, didStray: true };

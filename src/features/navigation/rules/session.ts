@@ -13,7 +13,10 @@ import {
 import { awaitFix, pointSchema, positionSchema, screenFix } from './position';
 import { followRoute, NO_PROGRESS, OFF_ROUTE_M, progressSchema, turnAbout } from './progress';
 
-/** All that changes during a walk. It is stored whole after each delivery, so it stays small. */
+/**
+ * All that changes during a walk. It is stored whole after each delivery, so it stays small.
+ * A field added here or in its parts needs a default, or walks stored without it will not open.
+ */
 export const sessionSchema = z.object({
   state: z.enum(['active', 'paused', 'offRoute', 'finished', 'abandoned']),
   /** The time up to which the durations below are counted. They survive a change of clock. */

@@ -211,6 +211,7 @@ test('a launch in the background, where Android refuses the service, recovers in
   expect(phone.system.tasks.size).toBe(Platform.OS === 'android' ? 0 : 1);
   phone.system.isInFront = true;
   await walkEast(0, 100);
+  await jest.advanceTimersByTimeAsync(0);
   await app.refreshAccess();
   expect([phone.system.tasks.size, rows('nav_fixes')]).toEqual([1, 5]);
 });
