@@ -10,7 +10,7 @@ import type { Sources } from './types';
 /** Is told of each step as it starts. */
 export type Progress = (step: string) => void;
 
-export interface BuiltPackage {
+interface BuiltPackage {
   bytes: Uint8Array;
   report: BuildReport;
 }

@@ -10,7 +10,7 @@ import { hashInputs, isUpToDate } from './staleness';
 export const CURATION_FOLDER = path.join(__dirname, 'curation');
 export const SAMPLE_CURATION_FOLDER = path.join(CURATION_FOLDER, 'sample');
 
-export interface BuildOptions {
+interface BuildOptions {
   /** Null builds the sample valley. */
   sourceFolder: string | null;
   outputFolder: string;

@@ -6,7 +6,13 @@ import { reportFile, sha256 } from './publish';
 
 const ROOT = path.resolve(__dirname, '..');
 /** The builder with its curated lists, and all the code that it imports. */
-const CODE_FOLDERS = ['builder', 'src/region', 'src/walking', 'src/shared/geo', 'src/shared/units'];
+const CODE_FOLDERS = [
+  'builder',
+  'src/region',
+  'src/walking',
+  'src/shared/geo',
+  'src/features/map/rules',
+];
 const CODE_FILES = ['src/shared/search.ts', 'tools/packageFolder.ts', 'package-lock.json'];
 
 function filesUnder(folder: string): string[] {

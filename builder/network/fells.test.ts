@@ -59,6 +59,7 @@ const STAYS_OPEN = {
   'Mickledore from Hollow Stones': ['320640 507080', '321020 506910', '320900 506950'],
   'Cat Bells': ['324700 521130', 'Cat Bells', '324500 520600'],
   "Pavey Ark's North Rake": ['328800 508110', 'Pavey Ark', '328600 508068'],
+  'The path beside Hell Gill': ['326100 505330', '325550 505770', '325900 505490'],
 };
 
 describe('the real fells', { skip: !hasRealFells && 'needs the real sources' }, () => {

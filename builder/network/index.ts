@@ -1,6 +1,6 @@
 import type { NetworkDraft } from '@region/write';
 import type { CuratedWay, Sources } from '../types';
-import { isTaggedDangerous } from './access';
+import { isTaggedDangerous, wayKind } from './access';
 import { connectedPieces, deadEnds, endKeys, totalLength } from './graph';
 import { surveyedGround } from './ground';
 import { draftNetwork } from './heights';
@@ -19,7 +19,7 @@ const PLACE_REACH_M = 150;
 /** A shorter piece that joins nothing is no walk, and would only catch presses meant for others. */
 const SHORTEST_ISLAND_M = 1000;
 
-export interface CuratedNetwork {
+interface CuratedNetwork {
   draft: NetworkDraft;
   ways: CuratedWay[];
   findings: Finding[];
@@ -60,7 +60,8 @@ function describeWays(kept: Stretch[], unused: Stretch[], hazards: RulingIndex):
         tags,
         line,
         use: 'leftOut',
-        isHazard: ruling !== undefined || isTaggedDangerous(tags),
+        // A corridor along a shore may clip the road behind it.
+        isHazard: (ruling !== undefined && wayKind(tags) === 'path') || isTaggedDangerous(tags),
       })),
   ];
 }

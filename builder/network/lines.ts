@@ -1,4 +1,5 @@
 import Flatbush from 'flatbush';
+import simplify from 'simplify-js';
 import { lineLength, type GridLine, type GridPoint } from '@shared/geo';
 
 /** Rounds to the decimetre, which is all that the package keeps of a position. */
@@ -8,6 +9,11 @@ export const vertex = (line: GridLine, i: number): GridPoint => ({ x: line[i], y
 
 export const reversed = (line: GridLine): number[] =>
   line.map((_, i) => line[line.length - 2 - i + 2 * (i % 2)]);
+
+export function simplified(line: GridLine, toleranceM: number): GridLine {
+  const points = Array.from({ length: line.length / 2 }, (_, i) => vertex(line, i * 2));
+  return simplify(points, toleranceM, true).flatMap(({ x, y }) => [x, y]);
+}
 
 /** Cuts a line at distances from its start, given in rising order. No piece is of zero length. */
 export function cutLine(line: GridLine, cutsM: readonly number[]): number[][] {
@@ -52,7 +58,7 @@ export function evenSteps(line: GridLine, stepM: number): number[] {
   return Array.from({ length: steps + 1 }, (_, i) => (lengthM * i) / steps);
 }
 
-export interface Nearby<T> {
+interface Nearby<T> {
   item: T;
   offsetM: number;
   /** How far along the item's line its nearest point is. */

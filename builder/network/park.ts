@@ -1,4 +1,5 @@
 import { isWithin, type GridPoint } from '@shared/geo';
+import { centreOf } from '@shared/geo/bounds';
 import type { Sources } from '../types';
 import { LineIndex } from './lines';
 
@@ -12,11 +13,10 @@ export interface Park {
 
 /** The national park at the region's centre. Where the source has none, the region is the park. */
 export function findPark({ areas, bounds }: Pick<Sources, 'areas' | 'bounds'>): Park {
-  const centre = { x: (bounds.minX + bounds.maxX) / 2, y: (bounds.minY + bounds.maxY) / 2 };
   const outline = areas
     .filter(({ tags }) => tags.boundary === 'national_park' || tags.designation === 'national_park')
     .map(({ rings }) => new LineIndex([{ line: rings[0] }]))
-    .find((ring) => ring.encloses(centre));
+    .find((ring) => ring.encloses(centreOf(bounds)));
   const holds = (point: GridPoint): boolean => outline?.encloses(point) ?? true;
   return {
     holds,

@@ -1,5 +1,6 @@
 import type { HeightGrid } from '@region/write';
 import { compassPoint, gridDistance, lineLength, type GridPoint } from '@shared/geo';
+import { plainName } from '../sources/hills';
 import type { Hill, Sources } from '../types';
 import { isGradedRough, isGradedScramble, isOffTheGround, wayKind } from './access';
 import { headingLine, throughRuns, type Heading } from './graph';
@@ -25,7 +26,7 @@ const REASONS = {
   tidal: 'The tide may cover it.',
 };
 
-export type Concern = keyof typeof REASONS;
+type Concern = keyof typeof REASONS;
 
 /** A length of path that looks unsafe in the data, and what is to be done with it. */
 export interface Finding {
@@ -75,7 +76,7 @@ function placeName(point: GridPoint, hills: readonly Hill[]): string {
     gridDistance(hill, point) * (hill.classes.includes('W') ? 1 : 3);
   const hill = hills.reduce((best, each) => (remoteness(each) < remoteness(best) ? each : best));
   const degrees = (Math.atan2(point.x - hill.x, point.y - hill.y) * 180) / Math.PI;
-  return `${compassPoint((degrees + 360) % 360)} of ${hill.name.split(/ \[| - | \(/)[0]}`;
+  return `${compassPoint((degrees + 360) % 360)} of ${plainName(hill)}`;
 }
 
 function cautiousRuling(concern: Concern, samples: Sample[], hills: readonly Hill[]): Ruling {

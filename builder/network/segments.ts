@@ -1,9 +1,8 @@
-import simplify from 'simplify-js';
 import { MAX_SEGMENT_M, type Scramble } from '@region';
 import { lineLength, type GridLine } from '@shared/geo';
 import { isOffTheGround } from './access';
 import { endKeys, joinRuns, runLine } from './graph';
-import { cutLine, evenSteps, reversed, vertex } from './lines';
+import { cutLine, evenSteps, reversed, simplified } from './lines';
 import type { Stretch } from './types';
 
 /** Leaves room for a cut's rounding to the decimetre. */
@@ -23,14 +22,9 @@ export interface FlatSegment {
   isSpan: boolean;
 }
 
-function simplified(line: GridLine): GridLine {
-  const points = Array.from({ length: line.length / 2 }, (_, i) => vertex(line, i * 2));
-  return simplify(points, LEAST_BEND_M, true).flatMap(({ x, y }) => [x, y]);
-}
-
 function cutEvenly(way: FlatSegment): FlatSegment[] {
   const [start, end] = endKeys(way);
-  const line = simplified(start > end ? reversed(way.line) : way.line);
+  const line = simplified(start > end ? reversed(way.line) : way.line, LEAST_BEND_M);
   // A walker chooses a scramble by a node inside it, and a ring needs nodes to be followed.
   const fewest = start === end ? 3 : way.scramble ? 2 : 1;
   const stepsM = evenSteps(line, Math.min(LONGEST_CUT_M, lineLength(line) / fewest + 1e-6));

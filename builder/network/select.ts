@@ -1,7 +1,7 @@
 import { foldName } from '@shared/search';
 import type { Tags } from '../types';
 import { wayKind, type WayKind } from './access';
-import { deadEnds, edgesByKey, endKeys } from './graph';
+import { deadEnds, edgesByKey, endKeys, totalLength } from './graph';
 import { vertex } from './lines';
 import { reachFrom, shortLinks, type Link } from './links';
 import type { Park } from './park';
@@ -12,6 +12,8 @@ const LONGEST_DRIVEWAY_LINK_M = 1000;
 /** Twelve minutes beside an A-road, and six beside a trunk route such as the A66. */
 const LONGEST_A_ROAD_LINK_M = 1000;
 const LONGEST_TRUNK_LINK_M = 500;
+/** However many links follow one another, no walk can stay on an A-road for longer. */
+const LONGEST_A_ROAD_RUN_M = 3000;
 /** A quiet way up to this many times as long is better than an A-road. */
 const QUIET_DETOUR = 1.5;
 
@@ -38,6 +40,18 @@ const stretchesOf = (links: Link[]): Stretch[] => [
   ...new Set(links.flatMap(({ stretches }) => stretches)),
 ];
 
+/** Takes links shortest first, and drops any that would join others into a long run. */
+function withoutLongRuns(links: Link[]): Stretch[] {
+  const runAt = new Map<number, Set<Stretch>>();
+  for (const { stretches } of [...links].sort((a, b) => a.lengthM - b.lengthM)) {
+    const joined = stretches.flatMap(endKeys).flatMap((key) => [...(runAt.get(key) ?? [])]);
+    const run = new Set([...stretches, ...joined]);
+    if (totalLength([...run]) > LONGEST_A_ROAD_RUN_M) continue;
+    for (const key of [...run].flatMap(endKeys)) runAt.set(key, run);
+  }
+  return [...new Set(runAt.values())].flatMap((run) => [...run]);
+}
+
 /** The short lengths of A-road that join two stops with no good quiet way between them. */
 function neededVerges(fastRoads: Stretch[], quiet: Stretch[], stops: Set<number>): Stretch[] {
   const quietMeeting = edgesByKey(quiet);
@@ -46,7 +60,9 @@ function neededVerges(fastRoads: Stretch[], quiet: Stretch[], stops: Set<number>
     if (isTrunk && lengthM > LONGEST_TRUNK_LINK_M) return false;
     return !reachFrom(quietMeeting, start, lengthM * QUIET_DETOUR).has(goal);
   };
-  return stretchesOf(shortLinks(fastRoads, stops, stops, LONGEST_A_ROAD_LINK_M).filter(isNeeded));
+  return withoutLongRuns(
+    shortLinks(fastRoads, stops, stops, LONGEST_A_ROAD_LINK_M).filter(isNeeded),
+  );
 }
 
 /**

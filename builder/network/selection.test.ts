@@ -42,6 +42,15 @@ test('an A-road stays only as a short link between paths', () => {
   assert.equal(joinsPaths({ highway: 'trunk' }, 600), false);
 });
 
+test('short links never add up to a long walk on an A-road', () => {
+  const stops = Array.from({ length: 9 }, (_, i): Spot => [1000 + i * 600, 1000]);
+  const { leg } = curateSketch({
+    lines: [way('primary', ...stops), ...stops.map((stop) => way('path', stop, [stop[0], 2500]))],
+  });
+  assert.notEqual(leg(stops[0], stops[5]), null);
+  assert.equal(leg(stops[0], stops[6]), null);
+});
+
 test('an A-road gives way to a path that runs beside it', () => {
   const { ways } = curateSketch({
     lines: [

@@ -50,7 +50,7 @@ const WEST_COL: Spot = [2000, 5800];
 const EAST_COL: Spot = [6900, 7500];
 const VIEW: Spot = [6700, 5200];
 
-export interface Trace {
+interface Trace {
   tags: Tags;
   /** Ways join where they share one of these. */
   through: Spot[];
@@ -86,7 +86,7 @@ export const LINES: Trace[] = [
   trace({ natural: 'cliff' }, [2900, 7050], [3050, 6950], [3250, 6900]),
 ];
 
-export interface Patch {
+interface Patch {
   tags: Tags;
   at: Spot;
   radiiM: Spot;

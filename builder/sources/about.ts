@@ -6,6 +6,7 @@ import type { RegionAbout } from '@region';
 import { isWithin, lineBounds, type GridBounds } from '@shared/geo';
 import type { Hill, SourceLine } from '../types';
 import type { SourceFiles } from './files';
+import { plainName } from './hills';
 
 /** The Lake District National Park and its edge. */
 export const LAKE_DISTRICT_BOUNDS: GridBounds = {
@@ -39,7 +40,7 @@ export function cragNote(lines: readonly SourceLine[], hills: readonly Hill[]): 
   const outside = hills
     .filter((hill) => hill.classes.includes('W') && !isWithin(hill, extent))
     .sort((a, b) => b.dropM - a.dropM)
-    .map(({ name }) => name.split(/ \[| - /)[0]);
+    .map(plainName);
   if (outside.length === 0) return 'Not every crag is mapped.';
   const fells =
     outside.length > 5 ? [...outside.slice(0, 4), `${outside.length - 4} other fells`] : outside;

@@ -19,6 +19,9 @@ const hillRow = z.object({
   Longitude: between(-11, 2),
 });
 
+/** A hill's name without the database's suffixes. */
+export const plainName = ({ name }: Hill): string => name.split(/ \[| - | \(/)[0];
+
 /** The region's hills. The file may be the whole database. */
 export function readHills(file: string, bounds: GridBounds): Hill[] {
   const hills = readCsv(file, hillRow)

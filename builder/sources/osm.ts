@@ -4,10 +4,11 @@ import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import type { Feature, Position } from 'geojson';
 import { isWithin, lineBounds, toGrid, type GridBounds, type GridLine } from '@shared/geo';
+import { overlaps } from '@shared/geo/bounds';
 import { messageOf, SourceError } from '../errors';
 import type { Sources, Tags } from '../types';
 
-export type MapFeatures = Pick<Sources, 'points' | 'lines' | 'areas'>;
+type MapFeatures = Pick<Sources, 'points' | 'lines' | 'areas'>;
 
 function project(positions: Position[]): GridLine {
   const line: number[] = [];
@@ -19,11 +20,6 @@ function project(positions: Position[]): GridLine {
     line.push(x, y);
   }
   return line;
-}
-
-function overlaps(line: GridLine, bounds: GridBounds): boolean {
-  const { minX, minY, maxX, maxY } = lineBounds(line);
-  return minX <= bounds.maxX && maxX >= bounds.minX && minY <= bounds.maxY && maxY >= bounds.minY;
 }
 
 // Osmium writes a closed way twice, as a line and as an area. Its tags say which one it is.
@@ -43,11 +39,11 @@ function addFeature({ geometry, properties }: Feature, bounds: GridBounds, to: M
   const addLine = (positions: Position[]): void => {
     const line = project(positions);
     if (line.length < 4 || (isClosed(line) && !isLinear(tags))) return;
-    if (overlaps(line, bounds)) to.lines.push({ tags, line });
+    if (overlaps(lineBounds(line), bounds)) to.lines.push({ tags, line });
   };
   const addArea = (polygon: Position[][]): void => {
     const rings = polygon.map(project);
-    if (!isLinear(tags) && overlaps(rings[0], bounds)) to.areas.push({ tags, rings });
+    if (!isLinear(tags) && overlaps(lineBounds(rings[0]), bounds)) to.areas.push({ tags, rings });
   };
   if (geometry.type === 'Point') {
     const [x, y] = project([geometry.coordinates]);
