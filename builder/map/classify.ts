@@ -68,7 +68,7 @@ const COARSEST_LEVEL: Partial<Record<Layer, number>> = {
   track: 2,
   bridleway: 2,
   path: 2,
-  scramble: 2,
+  scramble: 1,
   minorRoad: 3,
   river: 3,
 };

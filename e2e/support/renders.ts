@@ -5,13 +5,15 @@ export interface Renders {
   commits: number;
   /** The most SVG elements that the page has held at once. */
   mostElements: number;
-  /** When the first sheet had been painted, in milliseconds since the page began to load. */
+  /** When the map's screen was first committed, in milliseconds since the page began to load. */
+  mountedAt: number;
+  /** When its first sheet had been painted. */
   drawnAt: number;
 }
 
 // React reports each commit to this hook, in a release build too.
 const WATCHER = `
-  const renders = (window.renders = { commits: 0, mostElements: 0, drawnAt: 0 });
+  const renders = (window.renders = { commits: 0, mostElements: 0, mountedAt: 0, drawnAt: 0 });
   const drawings = document.getElementsByTagNameNS('http://www.w3.org/2000/svg', '*');
   let isDrawn = false;
   window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
@@ -20,7 +22,9 @@ const WATCHER = `
     onCommitFiberRoot() {
       renders.commits++;
       renders.mostElements = Math.max(renders.mostElements, drawings.length);
-      if (isDrawn || !document.querySelector('[data-testid=map-labels]')) return;
+      if (isDrawn) return;
+      if (document.querySelector('[data-testid=map-room]')) renders.mountedAt ||= performance.now();
+      if (!document.querySelector('[data-testid=map-labels]')) return;
       isDrawn = true;
       requestAnimationFrame(() => setTimeout(() => (renders.drawnAt = performance.now())));
     },

@@ -197,6 +197,8 @@ test('with location denied, "Locate me" is disabled and says why', async () => {
   await open({}, 'blocked');
   expect(screen.getByRole('button', { name: 'Locate me' })).toBeDisabled();
   expect(screen.getByText(/^Location is not allowed/)).toBeTruthy();
+  await press('Hide this note');
+  expect(screen.queryByText(/^Location is not allowed/)).toBeNull();
 });
 
 test('following keeps the walker centred until a drag, and "Locate me" resumes it', async () => {
@@ -210,6 +212,29 @@ test('following keeps the walker centred until a drag, and "Locate me" resumes i
   await press('Locate me');
   expect(onFollowChange.mock.calls).toEqual([[false], [true]]);
   expect(camera).toEqual(near(here, 4));
+});
+
+test('a fix that comes during a pinch neither moves the map nor undoes the zoom', async () => {
+  await open({ follow: true }, 'whileUsing');
+  await walkTo(MIDDLE);
+  const { handlers } = getByGestureTestId('map-pinch');
+  handlers.onTouchesDown({
+    allTouches: [
+      { x: 150, y: 400 },
+      { x: 250, y: 400 },
+    ],
+  });
+  handlers.onStart({});
+  await settle();
+  await walkTo({ x: MIDDLE.x + 10, y: MIDDLE.y });
+  handlers.onChange({ scaleChange: 2 });
+  await settle();
+  expect(camera).toEqual(near(MIDDLE, 2));
+
+  getByGestureTestId('map-pan').handlers.onFinalize({});
+  await settle();
+  await walkTo({ x: MIDDLE.x + 20, y: MIDDLE.y });
+  expect(camera).toEqual(near({ x: MIDDLE.x + 20, y: MIDDLE.y }, 2));
 });
 
 test('the sensors run only while the map is in front', async () => {

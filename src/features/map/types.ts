@@ -49,7 +49,7 @@ export interface FellMapProps {
   buttons?: ReactNode;
   /** A main button for the bottom left corner, above the scale bar. */
   corner?: ReactNode;
-  /** Rings a point, such as a search result. */
+  /** Tints a point, such as a search result. */
   highlight?: GridPoint | null;
   /** Called with the camera each time that the map comes to rest. */
   onRest?: (camera: Camera) => void;

@@ -35,8 +35,9 @@ const fitting =
 function openingAim(region: Region, bounds: GridBounds | undefined): Aim {
   if (bounds) return fitting(bounds);
   const { minX, minY, maxX, maxY } = region.about.bounds;
+  const home = homeView(region);
   return (_, { width, height }) =>
-    homeView(region) ?? {
+    home ?? {
       ...centreOf(region.about.bounds),
       scale: Math.min((maxX - minX) / width, (maxY - minY) / height),
     };
@@ -62,9 +63,13 @@ export const FellMap = memo(function FellMap({ ref, ...props }: FellMapProps) {
   const { viewport, onLayout } = useViewport(covered);
   const camera = useCamera();
   const { sheet, drawFor } = useSheet(camera, viewport, bounds, useSteady(props.onRest));
-  const opening = openingAim(region, props.initialBounds);
+  const [opening] = useState(() => openingAim(region, props.initialBounds));
   const { aim, nudge, release } = useAim(camera, viewport, bounds, opening, drawFor);
-  const { position, locate } = useLocate(bounds, useIsFocused(), aim, props);
+  // While a gesture has the map, a new fix must not move it. Nor is the gesture a tap on a pin,
+  // though a pin moves with a dragged map, so that in a browser the drag ends as a click on it.
+  const isSeized = useRef(false);
+  const aimIfFree = useSteady((at: Aim) => isSeized.current || aim(at));
+  const { position, locate } = useLocate(bounds, useIsFocused(), aimIfFree, props);
   const [isReadingOut, setIsReadingOut] = useState(false);
 
   const showPoint = useCallback(
@@ -85,13 +90,11 @@ export const FellMap = memo(function FellMap({ ref, ...props }: FellMapProps) {
     ),
   );
 
-  // A pin moves with a dragged map, so in a browser the drag ends as a click on it.
-  const isSeized = useRef(false);
   const listeners: GestureListeners = {
-    onSeize: useSteady((gesture: 'drag' | 'zoom' | 'hold') => {
+    onSeize: useSteady((isDrag: boolean) => {
       isSeized.current = true;
-      if (gesture !== 'hold') release();
-      if (gesture === 'drag' && follow) props.onFollowChange?.(false);
+      release();
+      if (isDrag && follow) props.onFollowChange?.(false);
     }),
     onLift: useSteady(() => {
       if (isSeized.current) setTimeout(() => (isSeized.current = false), CLICK_LAG_MS);
@@ -157,11 +160,10 @@ export const FellMap = memo(function FellMap({ ref, ...props }: FellMapProps) {
 const styles = StyleSheet.create({
   room: { flex: 1, backgroundColor: palette.divider },
   highlight: {
-    width: 36,
-    height: 36,
+    width: 40,
+    height: 40,
     borderRadius: radius.round,
-    borderWidth: 3,
-    borderColor: palette.purple,
+    backgroundColor: `${palette.purple}45`,
     pointerEvents: 'none',
   },
 });

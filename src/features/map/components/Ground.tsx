@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { PixelRatio } from 'react-native';
 import { G, Image, Path } from 'react-native-svg';
 import type { Picture } from '@region';
 import { gridPath, type GroundPlan } from '../rules/ground';
@@ -28,7 +29,7 @@ export const Ground = memo(function Ground({ sheet, plan }: { sheet: Sheet; plan
         <Relief key={picture.id} picture={picture} frame={sheet.frame} />
       ))}
       <G transform={[unitPixels, 0, 0, unitPixels, origin.x, origin.y]}>
-        {strokesFor(sheet.frame.scale).map((stroke, i) => {
+        {strokesFor(sheet.frame.scale, PixelRatio.get()).map((stroke, i) => {
           const d = paths[stroke.layer];
           return d && <Path key={i} d={d} {...strokeAttributes(stroke, unitPixels)} />;
         })}

@@ -1,36 +1,46 @@
 import { memo } from 'react';
 import { G, Path, Text } from 'react-native-svg';
 import { font } from '@shared/design';
+import type { Label } from '../rules/compositor';
 import { INKS } from '../rules/inks';
-import { summitMarkPath, type Label, type SummitMark } from '../rules/labels';
-import { LETTERING } from '../rules/lettering';
+import { summitMarkPath, type SummitMark } from '../rules/labels';
+import { LETTERING, type LetteringName } from '../rules/lettering';
 import type { PixelBox } from '../rules/sheet';
 import { SheetSvg } from './SheetSvg';
 
 /** How far the baseline lies below the middle of a line, as a share of the type's size. */
 const BASELINE = 0.33;
 
-// A phone draws a stroke over its fill and has no `paint-order`, so a halo is a text of its own.
 const Words = memo(function Words({ text, lettering, x, y, angle }: Label) {
-  const { face, size, colour } = LETTERING[lettering];
-  const setting = {
-    x,
-    y: y + size * BASELINE,
-    fontFamily: font[face],
-    fontSize: size,
-    transform: angle === 0 ? undefined : `rotate(${angle} ${x} ${y})`,
-  };
+  const turn = angle === 0 ? undefined : `rotate(${angle} ${x} ${y})`;
   return (
-    <>
-      <Text {...setting} fill={INKS.halo} stroke={INKS.halo}>
-        {text}
-      </Text>
-      <Text {...setting} fill={colour}>
-        {text}
-      </Text>
-    </>
+    <Text x={x} y={y + LETTERING[lettering].size * BASELINE} transform={turn}>
+      {text}
+    </Text>
   );
 });
+
+/** Type is set on a group for each lettering, which is much quicker than on each text. */
+function Pass({ labels, isHalo }: { labels: readonly Label[]; isHalo: boolean }) {
+  return (Object.keys(LETTERING) as LetteringName[]).map((name) => {
+    const { face, size, colour } = LETTERING[name];
+    const group = labels.filter(({ lettering }) => lettering === name);
+    if (group.length === 0) return null;
+    return (
+      <G
+        key={name}
+        fontFamily={font[face]}
+        fontSize={size}
+        textAnchor="middle"
+        fill={isHalo ? INKS.halo : colour}
+      >
+        {group.map((label) => (
+          <Words key={`${label.x} ${label.y}`} {...label} />
+        ))}
+      </G>
+    );
+  });
+}
 
 interface LabelsProps {
   box: PixelBox;
@@ -38,14 +48,14 @@ interface LabelsProps {
   marks: readonly SummitMark[];
 }
 
+// A phone draws a stroke over its fill and has no `paint-order`, so the halos are a pass of their own.
 export const Labels = memo(function Labels({ box, labels, marks }: LabelsProps) {
   return (
     <SheetSvg box={box} testID="map-labels">
-      <G textAnchor="middle" strokeWidth={3} strokeOpacity={0.85} strokeLinejoin="round">
-        {labels.map((label) => (
-          <Words key={`${label.x} ${label.y}`} {...label} />
-        ))}
+      <G stroke={INKS.halo} strokeWidth={3} strokeOpacity={0.85} strokeLinejoin="round">
+        <Pass labels={labels} isHalo />
       </G>
+      <Pass labels={labels} isHalo={false} />
       {marks.length > 0 && (
         <Path d={marks.map(summitMarkPath).join('')} fill={INKS.fellName} stroke={INKS.halo} />
       )}

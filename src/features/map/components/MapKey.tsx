@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
 import type { Layer, RegionAbout } from '@region';
@@ -73,7 +73,7 @@ export const MapKey = memo(function MapKey({
   about: RegionAbout;
   onDismiss: () => void;
 }) {
-  const strokes = strokesFor(3);
+  const strokes = strokesFor(3, PixelRatio.get());
   return (
     <Prompt
       title="Map key"

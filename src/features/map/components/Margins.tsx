@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { requestLocation, useLocationAccess } from '@features/location';
@@ -10,6 +10,8 @@ import { INKS } from '../rules/inks';
 import { scaleBar } from '../rules/scaleBar';
 
 const SMALL_PRINT_GROWTH = 1.3;
+/** Fits the narrowest phone. The key and Settings give the package's credits in full. */
+const SHORT_CREDIT = '© OpenStreetMap contributors, OS and others';
 
 const ScaleBar = memo(function ScaleBar({ scale }: { scale: number }) {
   const { text, width } = scaleBar(
@@ -33,10 +35,30 @@ const Credit = memo(function Credit({ about }: { about: RegionAbout }) {
       maxFontSizeMultiplier={SMALL_PRINT_GROWTH}
       style={[styles.slip, styles.credit, about.sample && styles.sample]}
     >
-      {about.sample ? 'Sample data, not for navigation' : about.credits.join(' · ')}
+      {about.sample ? 'Sample data, not for navigation' : SHORT_CREDIT}
     </Text>
   );
 });
+
+/** Why "Locate me" is disabled. It can be put away, since the map is of use without location. */
+function Refusal({ reason }: { reason: string }) {
+  const [isShown, setIsShown] = useState(true);
+  if (!isShown) return null;
+  return (
+    <View style={styles.refusal}>
+      <Pressable
+        role="button"
+        onPress={requestLocation}
+        style={({ pressed }) => [styles.reason, pressed && commonStyles.pressed]}
+      >
+        <Text variant="bodySmall" maxFontSizeMultiplier={SMALL_PRINT_GROWTH}>
+          {reason}
+        </Text>
+      </Pressable>
+      <GlyphButton icon="close" label="Hide this note" onPress={() => setIsShown(false)} />
+    </View>
+  );
+}
 
 interface MarginsProps {
   about: RegionAbout;
@@ -55,27 +77,19 @@ interface MarginsProps {
 export const Margins = memo(function Margins(props: MarginsProps) {
   const { about, top, bottom, scale, isFollowing, onZoom, onLocate, buttons, corner } = props;
   const { access, reason } = useLocationAccess();
+  const onZoomIn = useCallback(() => onZoom(2), [onZoom]);
+  const onZoomOut = useCallback(() => onZoom(0.5), [onZoom]);
   const refusal = access === 'notAsked' ? null : reason;
   return (
     <View testID="map-margins" style={[styles.margins, { top, bottom }]}>
       <View style={styles.left}>
-        {!!refusal && (
-          <Pressable
-            role="button"
-            onPress={requestLocation}
-            style={({ pressed }) => [styles.refusal, pressed && commonStyles.pressed]}
-          >
-            <Text variant="bodySmall" maxFontSizeMultiplier={SMALL_PRINT_GROWTH}>
-              {refusal}
-            </Text>
-          </Pressable>
-        )}
+        {!!refusal && <Refusal key={refusal} reason={refusal} />}
         {corner}
         {scale !== null && <ScaleBar scale={scale} />}
       </View>
       <View style={styles.buttons}>
-        <GlyphButton floating icon="minus" label="Zoom out" onPress={() => onZoom(0.5)} />
-        <GlyphButton floating icon="plus" label="Zoom in" onPress={() => onZoom(2)} />
+        <GlyphButton floating icon="minus" label="Zoom out" onPress={onZoomOut} />
+        <GlyphButton floating icon="plus" label="Zoom in" onPress={onZoomIn} />
         <GlyphButton
           floating
           icon={refusal ? 'crosshairs-off' : isFollowing ? 'crosshairs-gps' : 'crosshairs'}
@@ -104,7 +118,7 @@ const styles = StyleSheet.create({
   left: {
     position: 'absolute',
     left: space.sm,
-    right: 2 * (size.touch + space.md),
+    right: size.touch + space.lg,
     bottom: CREDIT_HEIGHT,
     alignItems: 'flex-start',
     gap: space.sm,
@@ -124,15 +138,20 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   refusal: {
-    minHeight: size.touch,
-    maxWidth: 280,
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
     borderRadius: radius.md,
     backgroundColor: palette.orangeTint,
   },
-  slip: { backgroundColor: `${INKS.halo}e6`, paddingHorizontal: space.xs, pointerEvents: 'none' },
+  reason: {
+    flexShrink: 1,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingLeft: space.sm,
+    paddingVertical: space.xs,
+  },
+  slip: { backgroundColor: INKS.halo, paddingHorizontal: space.xs, pointerEvents: 'none' },
   scale: { paddingBottom: 3, borderRadius: space.xs },
   scaleText: { fontFamily: font.bold, fontSize: 12, lineHeight: 14 },
   bar: { height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: palette.ink },

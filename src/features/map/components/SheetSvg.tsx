@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import type { PixelBox } from '../rules/sheet';
+import { layerStyles } from './layerStyles';
 
 interface SheetSvgProps {
   box: PixelBox;
@@ -13,7 +14,11 @@ interface SheetSvgProps {
 export function SheetSvg({ box, testID, children }: SheetSvgProps) {
   const { left, top, width, height } = box;
   return (
-    <View aria-hidden testID={testID} style={[styles.sheet, { left, top, width, height }]}>
+    <View
+      aria-hidden
+      testID={testID}
+      style={[layerStyles.moving, styles.sheet, { left, top, width, height }]}
+    >
       <Svg width={width} height={height} viewBox={`${left} ${top} ${width} ${height}`}>
         {children}
       </Svg>
@@ -22,5 +27,5 @@ export function SheetSvg({ box, testID, children }: SheetSvgProps) {
 }
 
 const styles = StyleSheet.create({
-  sheet: { position: 'absolute', pointerEvents: 'none' },
+  sheet: { pointerEvents: 'none' },
 });

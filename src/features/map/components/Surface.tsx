@@ -23,7 +23,7 @@ export function Surface({ camera, viewport, bounds, listeners, children }: Surfa
   const { onSeize, onLift } = listeners;
   const onTurn = useCallback<WheelListener>(
     (factor, pixel) => {
-      onSeize('zoom');
+      onSeize(false);
       onLift();
       camera.isSteered.set(true);
       placeCamera(camera, zoomAbout(readCamera(camera), bounds, viewport, factor, pixel));

@@ -5,6 +5,6 @@ const onWeb = (css: Record<string, string>): ViewStyle => (Platform.OS === 'web'
 export const layerStyles = StyleSheet.create({
   /** A browser would scroll hidden overflow to reach a pin in the margin, and shift the whole map. */
   window: { flex: 1, overflow: 'hidden', ...onWeb({ overflow: 'clip', cursor: 'grab' }) },
-  /** A browser moves such a view without painting it again, as a phone does. */
+  /** A browser keeps such a view as a picture of its own, as a phone does, and moves that. */
   moving: { position: 'absolute', left: 0, top: 0, ...onWeb({ willChange: 'transform, opacity' }) },
 });

@@ -41,6 +41,7 @@ export function useAim(
     held: opening as Aim | null,
     // Where a glide will end, so that two quick taps on a zoom button add up.
     bound: null as Camera | null,
+    region,
     move: (_: Aim): void => {},
   });
 
@@ -60,7 +61,9 @@ export function useAim(
       now.first = null;
       now.bound = to;
     };
-    if (now.held || now.first) now.move(now.held ?? ((current) => current));
+    if (now.held || now.first || now.region !== region)
+      now.move(now.held ?? ((current) => current));
+    now.region = region;
   }, [camera, viewport, region, drawFor]);
 
   return {

@@ -12,8 +12,8 @@ import { glideCamera, haltCamera, placeCamera, readCamera, type LiveCamera } fro
 
 /** These run on the JavaScript thread, and should keep their identity between renders. */
 export interface GestureListeners {
-  /** A touch has become a gesture of the map's, so it is no longer a tap on a pin. */
-  onSeize: (gesture: 'drag' | 'zoom' | 'hold') => void;
+  /** A touch has become a gesture of the map's, which is a drag if one finger is moving it. */
+  onSeize: (isDrag: boolean) => void;
   /** The last finger has lifted. */
   onLift: () => void;
   onLongPress: (point: GridPoint) => void;
@@ -48,7 +48,7 @@ export function useMapGestures(
       .onStart(({ numberOfPointers }) => {
         'worklet';
         camera.isSteered.set(true);
-        scheduleOnRN(onSeize, numberOfPointers > 1 ? 'zoom' : 'drag');
+        scheduleOnRN(onSeize, numberOfPointers < 2);
       })
       .onChange(({ changeX, changeY }) => {
         'worklet';
@@ -84,7 +84,7 @@ export function useMapGestures(
         'worklet';
         hasPinched.set(true);
         camera.isSteered.set(true);
-        scheduleOnRN(onSeize, 'zoom');
+        scheduleOnRN(onSeize, false);
       })
       .onChange(({ scaleChange }) => {
         'worklet';
@@ -102,7 +102,7 @@ export function useMapGestures(
       .onEnd(({ x, y }, isSuccess) => {
         'worklet';
         if (!isSuccess) return;
-        scheduleOnRN(onSeize, 'zoom');
+        scheduleOnRN(onSeize, false);
         scheduleOnRN(onLift);
         glideCamera(camera, zoomAbout(readCamera(camera), region, viewport, 2, { x, y }));
       });
@@ -113,7 +113,7 @@ export function useMapGestures(
       .maxDistance(SLOP)
       .onStart(({ x, y }) => {
         'worklet';
-        scheduleOnRN(onSeize, 'hold');
+        scheduleOnRN(onSeize, false);
         scheduleOnRN(onLongPress, pointAt(readCamera(camera), viewport, x, y));
       });
 

@@ -32,8 +32,9 @@ describe('the camera', () => {
   });
 
   test('zooms out no further than the whole region', () => {
-    const whole = confine({ ...CAMERA, scale: 1e6 }, REGION, VIEWPORT);
+    const whole = confine({ x: 0, y: 0, scale: 1e6 }, REGION, VIEWPORT);
     expect(whole.scale * VIEWPORT.width).toBe(REGION.maxX - REGION.minX);
+    expect(pointAt(whole, VIEWPORT, 200, 260)).toEqual({ x: 330_000, y: 510_000 });
   });
 
   test('fits a route with room to spare, and a single point at walking scale', () => {

@@ -59,7 +59,9 @@ export function panRange(
 ): { x: [number, number]; y: [number, number] } {
   'worklet';
   const along = (low: number, high: number, pixels: number, shift: number): [number, number] => {
-    const inset = Math.min(Math.max(pixels / 2 - EDGE_SLACK, 0) * scale, (high - low) / 2);
+    // The slack goes as the whole region comes into view, which leaves it centred.
+    const slack = clamp((high - low) / scale - pixels, [0, Math.min(EDGE_SLACK, pixels / 2)]);
+    const inset = Math.min((pixels / 2 - slack) * scale, (high - low) / 2);
     return [low + inset + shift, high - inset + shift];
   };
   return {

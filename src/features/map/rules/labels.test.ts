@@ -172,6 +172,29 @@ onRealFells('the whole park names its chief fells, and its pins count every star
   );
 });
 
+onRealFells.each([3, 7, 10, 18])(
+  'among crowded fells at %d m to a pixel, the screen has both grid numbers',
+  (scale) => {
+    const { sheet, labels } = overprint(realRegion(), { x: 330_000, y: 510_000, scale });
+    const onScreen = labels.filter(
+      ({ x, y }) => x > 0 && x < sheet.frame.width && y > 0 && y < sheet.frame.height,
+    );
+    const kilometres = onScreen
+      .filter(({ lettering }) => lettering === 'grid')
+      .map(({ text }) => Number(text));
+    expect([kilometres.some((km) => km > 20), kilometres.some((km) => km < 20)]).toEqual([
+      true,
+      true,
+    ]);
+  },
+);
+
+onRealFells('contour numbers reach every quarter of a sheet', () => {
+  const { labels } = overprint(realRegion(), { x: 321_300, y: 507_400, scale: 7 });
+  const numbers = labels.filter(({ lettering }) => lettering === 'contour');
+  expect(new Set(numbers.map(({ x, y }) => `${x < 195} ${y < 394}`)).size).toBe(4);
+});
+
 onRealFells('every Wainwright is named at walking scale', () => {
   const region = realRegion();
   const unnamed = region.summits

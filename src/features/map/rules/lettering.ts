@@ -7,8 +7,8 @@ export interface Lettering {
 }
 
 export const LETTERING = {
-  town: { face: 'bold', size: 14, colour: INKS.name },
-  village: { face: 'regular', size: 13, colour: INKS.name },
+  town: { face: 'regular', size: 14, colour: INKS.name },
+  village: { face: 'regular', size: 12.5, colour: INKS.name },
   hamlet: { face: 'regular', size: 11.5, colour: INKS.name },
   lake: { face: 'italic', size: 13, colour: INKS.waterName },
   tarn: { face: 'italic', size: 12, colour: INKS.waterName },

@@ -14,8 +14,8 @@ export interface PlaceName extends GridPoint {
 }
 
 const LOCALITY_RANKS: Record<Locality['kind'], { coarsest: number; weight: number }> = {
-  town: { coarsest: Infinity, weight: 1500 },
-  lake: { coarsest: 200, weight: 1150 },
+  town: { coarsest: Infinity, weight: 1300 },
+  lake: { coarsest: 110, weight: 1150 },
   village: { coarsest: 45, weight: 700 },
   pass: { coarsest: 24, weight: 350 },
   tarn: { coarsest: 18, weight: 300 },

@@ -30,8 +30,8 @@ function land(band: number, scale: number): Stroke[] {
     {
       layer: 'indexContour',
       ...contour,
-      width: by(band, 1.4, 1.1, 0.7, 0.5),
-      opacity: by(band, 0.85, 0.8, 0.7, 0.55),
+      width: by(band, 1.4, 1.1, 0.6, 0.5),
+      opacity: by(band, 0.85, 0.8, 0.65, 0.55),
     },
     { layer: 'sea', fill: INKS.water },
     { layer: 'sand', fill: INKS.sand },
@@ -52,7 +52,7 @@ function land(band: number, scale: number): Stroke[] {
       opacity: 0.8,
       dashes: [1, 2.2],
     },
-    { layer: 'crag', colour: INKS.rock, width: by(band, 1.3, 1, 0.7), opacity: 0.85 },
+    { layer: 'crag', colour: INKS.rock, width: by(band, 1.3, 1, 0.5), opacity: 0.8 },
     { layer: 'building', fill: INKS.building },
   ];
 }
@@ -60,13 +60,16 @@ function land(band: number, scale: number): Stroke[] {
 function roads(band: number): Stroke[] {
   const classes = [
     ['lane', INKS.minorRoad, by(band, 2, 1.1)],
-    ['minorRoad', INKS.minorRoad, by(band, 3.6, 2.6, 1.8, 1.2, 0.7)],
+    ...(band < 4 ? [['minorRoad', INKS.minorRoad, by(band, 3.6, 2.6, 1.8, 1.2)] as const] : []),
     ['secondaryRoad', INKS.secondaryRoad, by(band, 4.6, 3.4, 2.6, 1.8, 1.3, 0.9)],
     ['mainRoad', INKS.mainRoad, by(band, 5.4, 4.2, 3.2, 2.4, 1.8, 1.3)],
   ] as const;
   const edge = { colour: INKS.roadEdge, opacity: by(band, 1, 1, 0.9, 0.7, 0.45), round: true };
   return [
     { layer: 'otherPath', colour: INKS.otherPath, width: 0.9, opacity: 0.75, dashes: [1.5, 3] },
+    ...(band < 4
+      ? []
+      : [{ layer: 'minorRoad' as const, colour: INKS.roadEdge, width: 0.5, opacity: 0.5 }]),
     ...classes.map(([layer, , width]) => ({
       layer,
       ...edge,
@@ -89,8 +92,13 @@ function roads(band: number): Stroke[] {
 
 /** Each kind of path has its own pattern, so that none depends on colour. */
 function paths(band: number): Stroke[] {
-  const width = by(band, 2.3, 1.85, 1.3, 0.85);
-  const ink = { colour: INKS.path, width, opacity: by(band, 1, 1, 0.95, 0.75) };
+  // From far out a pattern is only a blur, and all that matters is where the paths run.
+  if (band > 2) {
+    const layers = ['track', 'bridleway', 'path'] as const;
+    return layers.map((layer) => ({ layer, colour: INKS.path, width: 0.5, opacity: 0.8 }));
+  }
+  const width = by(band, 2.3, 1.85, 1.3);
+  const ink = { colour: INKS.path, width };
   const glow = { colour: INKS.halo, width: width + 1.8, opacity: 0.7 };
   const dashes = (...lengths: number[]): number[] => lengths.map((length) => length * width);
   const close: Stroke[] = [
@@ -117,10 +125,25 @@ function paths(band: number): Stroke[] {
 /** The finest level of tiles serves two bands, which meet at this scale. Each other serves one. */
 const CLOSE_SCALE = 5;
 
+/** A line with no more ink than this, in pixels of the screen itself, can be a hairline. */
+const MOST_HAIRLINE_INK = 1.25;
+
+/**
+ * Skia, which draws for Android and Chromium, is about ten times as quick with a line no wider
+ * than one of the screen's own pixels. So a faint line is made that thin, and darker to match.
+ */
+function asHairline(stroke: Stroke, pixelRatio: number): Stroke {
+  const ink = (stroke.width ?? Infinity) * (stroke.opacity ?? 1) * pixelRatio;
+  if (ink > MOST_HAIRLINE_INK || stroke.round) return stroke;
+  return { ...stroke, width: 0.99 / pixelRatio, opacity: Math.min(ink, 1) };
+}
+
 /** How the map is drawn at a scale, bottom first. */
-export function strokesFor(scale: number): Stroke[] {
+export function strokesFor(scale: number, pixelRatio: number): Stroke[] {
   const band = scale < CLOSE_SCALE ? 0 : levelFor(scale) + 1;
-  return [...land(band, scale), ...roads(band), ...paths(band)];
+  return [...land(band, scale), ...roads(band), ...paths(band)].map((stroke) =>
+    asHairline(stroke, pixelRatio),
+  );
 }
 
 /** A stroke as SVG attributes, in a drawing that is scaled by `unitPixels`. */
