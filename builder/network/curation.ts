@@ -36,12 +36,11 @@ function readHazards(file: string): Ruling[] {
 
 /** Reads the lists that shape the network, or throws `SourceError`. */
 export function readCuration(folder: string): Curation {
-  const walks = readCsv(path.join(folder, 'steep-walks.csv'), corridorRow);
+  const readWalks = (name: string): Ruling[] =>
+    readCsv(path.join(folder, name), corridorRow).map((row) => ({ ...row, use: 'walk' }));
   return {
-    rulings: [
-      ...readHazards(path.join(folder, 'hazards.csv')),
-      ...walks.map((row): Ruling => ({ ...row, use: 'walk' })),
-    ],
+    rulings: [...readHazards(path.join(folder, 'hazards.csv')), ...readWalks('steep-walks.csv')],
+    pavements: readWalks('pavements.csv'),
     bikeTrails: readCsv(path.join(folder, 'bike-trails.csv'), bikeTrailRow).map(({ name }) => name),
   };
 }

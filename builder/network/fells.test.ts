@@ -59,6 +59,7 @@ const STAYS_OPEN = {
   'Mickledore from Hollow Stones': ['320640 507080', '321020 506910', '320900 506950'],
   'Cat Bells': ['324700 521130', 'Cat Bells', '324500 520600'],
   "Pavey Ark's North Rake": ['328800 508110', 'Pavey Ark', '328600 508068'],
+  'Rydal Park to Ambleside': ['337200 505450', '337516 504678', '337220 504950'],
   'The path beside Hell Gill': ['326100 505330', '325550 505770', '325900 505490'],
 };
 

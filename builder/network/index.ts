@@ -67,7 +67,10 @@ function describeWays(kept: Stretch[], unused: Stretch[], hazards: RulingIndex):
 }
 
 /** Turns the source's highways into a network that is safe by default. */
-export function curateNetwork(sources: Sources, { rulings, bikeTrails }: Curation): CuratedNetwork {
+export function curateNetwork(
+  sources: Sources,
+  { rulings, pavements, bikeTrails }: Curation,
+): CuratedNetwork {
   const park = findPark(sources);
   const highways = splitAtJunctions(sources.lines.filter(({ tags }) => tags.highway));
   const allowed = openStretches(highways, park, bikeTrails);
@@ -78,7 +81,7 @@ export function curateNetwork(sources: Sources, { rulings, bikeTrails }: Curatio
       .map(({ rings }) => vertex(rings[0], 0)),
   ];
   const parked = splitAtPlaces(allowed, carParks, PLACE_REACH_M);
-  const useful = usefulStretches(parked.stretches, parked.keys);
+  const useful = usefulStretches(parked.stretches, parked.keys, new RulingIndex(pavements));
   const topped = splitAtPlaces(useful, sources.hills, PLACE_REACH_M);
   const placeKeys = new Set([...parked.keys, ...topped.keys]);
 

@@ -5,6 +5,7 @@ import { deadEnds, edgesByKey, endKeys, totalLength } from './graph';
 import { vertex } from './lines';
 import { reachFrom, shortLinks, type Link } from './links';
 import type { Park } from './park';
+import type { RulingIndex } from './rulings';
 import type { Stretch } from './types';
 
 const LONGEST_STREET_LINK_M = 2500;
@@ -72,8 +73,14 @@ function neededVerges(fastRoads: Stretch[], quiet: Stretch[], stops: Set<number>
 export function usefulStretches(
   stretches: readonly Stretch[],
   placeKeys: ReadonlySet<number>,
+  pavements: RulingIndex,
 ): Stretch[] {
-  const kindOf = new Map(stretches.map((stretch) => [stretch, wayKind(stretch.tags)]));
+  const hasPavement = ({ tags, line }: Stretch): boolean =>
+    wayKind(tags) === 'fastRoad' &&
+    [0, line.length - 2].every((i) => pavements.at(vertex(line, i)));
+  const kindOf = new Map(
+    stretches.map((stretch) => [stretch, hasPavement(stretch) ? 'lane' : wayKind(stretch.tags)]),
+  );
   const ofKind = (...kinds: WayKind[]): Stretch[] =>
     stretches.filter((stretch) => kinds.includes(kindOf.get(stretch) ?? 'closed'));
   const keysOf = (some: Stretch[]): Set<number> =>

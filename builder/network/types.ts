@@ -20,6 +20,8 @@ export interface Ruling extends Corridor, Scramble {
 
 export interface Curation {
   rulings: Ruling[];
+  /** An A-road in one of these is as good as a lane. */
+  pavements: Ruling[];
   /** Bike trails weave among the footpaths, so no corridor could hold one. They go by name. */
   bikeTrails: string[];
 }

@@ -33,7 +33,14 @@ export interface Sketch extends Partial<Sources>, Partial<Curation> {
 
 /** Curates a few lines drawn on an 8 km square, which is level at 100 m unless told otherwise. */
 export function curateSketch(sketch: Sketch) {
-  const { ground = () => 100, cellM = 50, rulings = [], bikeTrails = [], ...given } = sketch;
+  const {
+    ground = () => 100,
+    cellM = 50,
+    rulings = [],
+    pavements = [],
+    bikeTrails = [],
+    ...given
+  } = sketch;
   const size = SIZE_M / cellM + 1;
   const heights = Float32Array.from({ length: size * size }, (_, i) =>
     ground((i % size) * cellM, SIZE_M - Math.floor(i / size) * cellM),
@@ -46,7 +53,7 @@ export function curateSketch(sketch: Sketch) {
     ...{ points: [], lines: [], areas: [] },
     ...given,
   };
-  const curated = curateNetwork(sources, { rulings, bikeTrails });
+  const curated = curateNetwork(sources, { rulings, pavements, bikeTrails });
   const network = new Network(new Sections(packSections(encodeNetwork(curated.draft))));
   const nodeNear = ([x, y]: Spot): number | null => network.nearestNode({ x, y }, 55);
   return {
