@@ -35,7 +35,7 @@ test('acceptance 11: a manual entry with 2 summits makes "Distinct summits" 2', 
   await button(
     page,
     /^<b>Two<\/b> tops, Thu 29 Feb 2024, 12.5 km, 1,200 m, Example Pike, Mock Dodd$/,
-  ).waitFor();
+  ).scrollIntoViewIfNeeded();
   assert.deepEqual(await seriousFaults(page), []);
   assert.deepEqual(preview.errors, []);
 });

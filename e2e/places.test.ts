@@ -33,7 +33,7 @@ test('acceptance 8: a start with no parking data reads "Parking unknown"', async
 test('acceptance 9: at 5 km only summits within 5 km are listed, with bearing and distance', async () => {
   const { page } = preview;
   const rows = () =>
-    button(page, / high, /).evaluateAll((all) => all.map((row) => row.getAttribute('aria-label')));
+    button(page, / high$/).evaluateAll((all) => all.map((row) => row.getAttribute('aria-label')));
   await page.reload();
   await button(page, 'Summit Compass').tap();
   await page.getByText(/from the map centre/).waitFor();
@@ -41,8 +41,8 @@ test('acceptance 9: at 5 km only summits within 5 km are listed, with bearing an
   await gps.fix({ x: 278_000, y: 443_500 });
   await page.getByText('2 summits within 5.0 km').waitFor();
   const [dodd, pike, ...others] = await rows();
-  assert.match(dodd, /^Mock Dodd, \d+ m high, 1.8 km away, 311° north-west$/);
-  assert.match(pike, /^Example Pike, \d+ m high, 4.0 km away, 35[89]° north$/);
+  assert.match(dodd, /^Mock Dodd, 311°, 1.8 km north-west, \d+ m high$/);
+  assert.match(pike, /^Example Pike, 35[89]°, 4.0 km north, \d+ m high$/);
   assert.deepEqual(others, []);
   assert.deepEqual(await seriousFaults(page), []);
 

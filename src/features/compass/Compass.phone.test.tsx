@@ -13,7 +13,7 @@ const HIDDEN = { includeHiddenElements: true };
 
 let region;
 const rows = () =>
-  screen.queryAllByRole('button', { name: / high, / }).map(({ props }) => props.accessibilityLabel);
+  screen.queryAllByRole('button', { name: / high$/ }).map(({ props }) => props.accessibilityLabel);
 const names = () => rows().map((label) => label.split(',')[0]);
 const dial = () => screen.queryByTestId('dial', HIDDEN);
 const dialTurn = () => parseFloat(getAnimatedStyle(dial()).transform[0].rotate);
@@ -53,8 +53,8 @@ test('acceptance 9: at 5 km only summits within 5 km are listed, with bearing an
   expect(screen.getByText('2 summits within 5.0 km')).toBeTruthy();
   // Grid north is 1.5° west of true north here.
   expect(rows()).toEqual([
-    expect.stringMatching(/^Mock Dodd, \d+ m high, 1.8 km away, 311° north-west$/),
-    expect.stringMatching(/^Example Pike, \d+ m high, 4.0 km away, 35[89]° north$/),
+    expect.stringMatching(/^Mock Dodd, 311°, 1.8 km north-west, \d+ m high$/),
+    expect.stringMatching(/^Example Pike, 35[89]°, 4.0 km north, \d+ m high$/),
   ]);
   expect(screen.queryByText(/map centre/)).toBeNull();
 

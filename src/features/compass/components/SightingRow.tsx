@@ -6,7 +6,7 @@ import { palette, space } from '@shared/design';
 import { compassPoint } from '@shared/geo';
 import { formatHeight, formatRange, type Units } from '@shared/units';
 import { isUnderfoot } from '../rules/dial';
-import { describeBearing, formatBearing, type Sighting } from '../rules/sightings';
+import { formatBearing, type Sighting } from '../rules/sightings';
 
 interface SightingRowProps {
   sighting: Sighting;
@@ -21,36 +21,33 @@ export const SightingRow = memo(function SightingRow({
 }: SightingRowProps) {
   const { summit, distanceM, bearing } = sighting;
   const isHere = isUnderfoot(sighting);
-  const figures = `${formatHeight(summit.heightM, units)} high, ${formatRange(distanceM, units)} away`;
+  const degrees = isHere ? 'Here' : formatBearing(bearing);
+  const range = isHere ? '' : `${formatRange(distanceM, units)} ${compassPoint(bearing)}, `;
+  const figures = `${range}${formatHeight(summit.heightM, units)} high`;
   return (
     <Pressable
       role="button"
-      aria-label={`${summit.name}, ${figures}, ${isHere ? 'here' : describeBearing(bearing)}`}
+      aria-label={`${summit.name}, ${degrees}, ${figures}`}
       onPress={() => onPress(sighting)}
-      style={({ pressed }) => [commonStyles.card, styles.row, pressed && commonStyles.pressed]}
+      style={({ pressed }) => [commonStyles.card, styles.card, pressed && commonStyles.pressed]}
     >
-      <View style={commonStyles.fill}>
-        <Text variant="titleMedium">{summit.name}</Text>
-        <Text variant="bodyMedium" style={commonStyles.softText}>
-          {figures}
+      <View style={[commonStyles.row, styles.title]}>
+        <Text variant="titleMedium" style={commonStyles.fill}>
+          {summit.name}
+        </Text>
+        <Text variant="titleMedium" style={styles.degrees}>
+          {degrees}
         </Text>
       </View>
-      <View style={styles.bearing}>
-        <Text variant="titleLarge" style={styles.degrees}>
-          {isHere ? 'Here' : formatBearing(bearing)}
-        </Text>
-        {!isHere && (
-          <Text variant="bodySmall" style={commonStyles.softText}>
-            {compassPoint(bearing)}
-          </Text>
-        )}
-      </View>
+      <Text variant="bodyMedium" style={commonStyles.softText}>
+        {figures}
+      </Text>
     </Pressable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
-  bearing: { alignItems: 'flex-end' },
-  degrees: { color: palette.green },
+  card: { gap: 0, paddingVertical: space.sm },
+  title: { alignItems: 'flex-start' },
+  degrees: { fontSize: 20, color: palette.green },
 });

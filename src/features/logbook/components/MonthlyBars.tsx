@@ -70,6 +70,8 @@ export const MonthlyBars = memo(function MonthlyBars({ months, units }: MonthlyB
             rulesColor={palette.divider}
             rulesType="solid"
             frontColor={palette.purple}
+            showFractionalValues={false}
+            animationDuration={0}
             disablePress
             disableScroll
           />

@@ -24,7 +24,7 @@ export const WalkCard = memo(function WalkCard({ entry, units, onPress }: WalkCa
       [durationMin, 'clock-outline', formatDuration(durationMin)],
     ] as const
   ).filter(([value]) => value > 0);
-  const spoken = [entry.title, day, ...figures.map(([, , text]) => text), summits];
+  const spoken = [entry.title, day, ...figures.map(([, , text]) => text), summits, entry.notes];
   return (
     <Pressable
       role="button"
@@ -32,20 +32,10 @@ export const WalkCard = memo(function WalkCard({ entry, units, onPress }: WalkCa
       onPress={() => onPress(entry.id)}
       style={({ pressed }) => [commonStyles.card, styles.card, pressed && commonStyles.pressed]}
     >
+      <Text variant="titleMedium">{entry.title}</Text>
       <Text variant="labelLarge" style={commonStyles.softText}>
         {day}
       </Text>
-      <Text variant="titleMedium">{entry.title}</Text>
-      {!!summits && (
-        <Text variant="bodyMedium" numberOfLines={2}>
-          {summits}
-        </Text>
-      )}
-      {!!entry.notes && (
-        <Text variant="bodyMedium" numberOfLines={2} style={commonStyles.softText}>
-          {entry.notes}
-        </Text>
-      )}
       {figures.length > 0 && (
         <View style={styles.figures}>
           {figures.map(([, icon, text]) => (
@@ -59,11 +49,21 @@ export const WalkCard = memo(function WalkCard({ entry, units, onPress }: WalkCa
           ))}
         </View>
       )}
+      {!!summits && (
+        <Text variant="bodyMedium" numberOfLines={2}>
+          {summits}
+        </Text>
+      )}
+      {!!entry.notes && (
+        <Text variant="bodyMedium" numberOfLines={2} style={commonStyles.softText}>
+          {entry.notes}
+        </Text>
+      )}
     </Pressable>
   );
 });
 
 const styles = StyleSheet.create({
   card: { gap: 2 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginVertical: space.xs },
 });
