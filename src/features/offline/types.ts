@@ -22,6 +22,7 @@ export type Problem =
         | 'newerFormat'
         | 'olderFormat'
         | 'unreadable'
+        | 'sample'
         | 'notSaved'
         | 'interrupted';
     };

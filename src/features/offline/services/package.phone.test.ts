@@ -306,6 +306,15 @@ describe('updates', () => {
     expectOnly(first);
   });
 
+  test('the sample valley never replaces a real map', async () => {
+    await install(first);
+    state().region.about.sample = false;
+    await install(second);
+    expect(state().activity).toEqual(failed('sample'));
+    await relaunch();
+    expectOnly(first);
+  });
+
   test('a launch looks for an update once a week, on Wi-Fi, and only offers it', async () => {
     const launchAfter = async (days, options) => {
       jest.setSystemTime(Date.now() + days * 86_400_000);

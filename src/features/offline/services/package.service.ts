@@ -46,9 +46,11 @@ async function swapIn(): Promise<void> {
   const bytes = await readWholePackage(staged);
   if (!bytes) throw new DownloadProblem({ kind: 'badChunk' });
   const region = tryToOpen(bytes, staged);
-  if (!region) {
+  // A builder that cannot find its sources publishes the sample, which must not cost anyone a map.
+  const losesRealMap = region?.about.sample && usePackage.getState().region?.about.sample === false;
+  if (!region || losesRealMap) {
     await dropStaged();
-    throw new DownloadProblem({ kind: 'unreadable' });
+    throw new DownloadProblem({ kind: region ? 'sample' : 'unreadable' });
   }
   const live = { ...staged, downloadedAt: new Date().toISOString() };
   const isFree = (): boolean => !isInUse(usePackage.getState());
