@@ -28,3 +28,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// Two libraries complain of things that only a test renderer does. Anything else is still printed.
+const KNOWN_NOISE = /BottomTabView|animatedRef is not initialized/;
+for (const level of ['warn', 'error'] as const) {
+  const print = console[level];
+  console[level] = (...parts) => {
+    if (!KNOWN_NOISE.test(parts.slice(0, 2).join(' '))) print(...parts);
+  };
+}
