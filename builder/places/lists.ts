@@ -48,7 +48,7 @@ const startRow = z
     message: 'parking must be unknown unless a source says otherwise',
   });
 
-const waypointRow = z.object({
+const listedWaypoint = z.object({
   name: textCell,
   /** A `scramble` is offered as a viewpoint, and is the only kind that may stand on one. */
   kind: choiceCell(['tarn', 'pass', 'junction', 'viewpoint', 'scramble']),
@@ -59,7 +59,7 @@ const waypointRow = z.object({
 const summitNameRow = z.object({ number: numberCell, name: textCell });
 
 export type StartRow = z.infer<typeof startRow> & GridPoint;
-export type WaypointRow = z.infer<typeof waypointRow> & GridPoint;
+export type ListedWaypoint = z.infer<typeof listedWaypoint> & GridPoint;
 
 function refuseRepeats(file: string, column: string, values: string[]): void {
   const seen = new Set<string>();
@@ -88,8 +88,8 @@ export function readStartList(file: string): CuratedList<StartRow> {
   return located(file, rows);
 }
 
-export function readWaypointList(file: string): CuratedList<WaypointRow> {
-  return located(file, readCsv(file, waypointRow));
+export function readWaypointList(file: string): CuratedList<ListedWaypoint> {
+  return located(file, readCsv(file, listedWaypoint));
 }
 
 /** The names to use in place of the hill database's, by hill number. */

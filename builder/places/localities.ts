@@ -2,7 +2,7 @@ import polylabel from 'polylabel';
 import type { Locality } from '@region';
 import { isWithin, type GridPoint } from '@shared/geo';
 import type { Sources } from '../types';
-import type { WaypointRow } from './lists';
+import type { ListedWaypoint } from './lists';
 import { toMetre } from './walkNodes';
 import { isOnWater, type Water } from './waters';
 
@@ -28,7 +28,7 @@ function settlements({ points }: Sources): Locality[] {
 }
 
 /** A listed tarn takes the list's name, which tells the three Blea Tarns apart. */
-function namedWater(water: Water, tarns: readonly WaypointRow[]): Locality[] {
+function namedWater(water: Water, tarns: readonly ListedWaypoint[]): Locality[] {
   const listed = tarns.find((tarn) => isOnWater(tarn, water));
   const name = listed?.name ?? water.name;
   if (!name || FLOWING.test(name)) return [];
@@ -44,7 +44,7 @@ function namedWater(water: Water, tarns: readonly WaypointRow[]): Locality[] {
 export function findLocalities(
   sources: Sources,
   waters: readonly Water[],
-  listed: readonly WaypointRow[],
+  listed: readonly ListedWaypoint[],
 ): Locality[] {
   const tarns = listed.filter(({ kind }) => kind === 'tarn');
   const all = [

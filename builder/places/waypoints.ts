@@ -2,7 +2,7 @@ import type { Network, RecommendedWaypoint, Summit } from '@region';
 import { gridDistance } from '@shared/geo';
 import { foldName } from '@shared/search';
 import { SourceError } from '../errors';
-import type { CuratedList, WaypointRow } from './lists';
+import type { CuratedList, ListedWaypoint } from './lists';
 import { REACH_M, toMetre, type Ground } from './walkNodes';
 import { isOnWater, type Water } from './waters';
 
@@ -30,7 +30,7 @@ function shoreNode({ rings }: Water, { network, nearestWalk }: Ground): number |
 }
 
 /** The row's node, or why it has none. */
-function nodeOf(row: WaypointRow, waters: readonly Water[], ground: Ground): number | string {
+function nodeOf(row: ListedWaypoint, waters: readonly Water[], ground: Ground): number | string {
   const { network, nearestWalk } = ground;
   if (row.kind === 'scramble') {
     const isOnScramble = (node: number): boolean => network.scramblesAt(node).length > 0;
@@ -43,7 +43,7 @@ function nodeOf(row: WaypointRow, waters: readonly Water[], ground: Ground): num
 }
 
 export function placeWaypoints(
-  { file, rows }: CuratedList<WaypointRow>,
+  { file, rows }: CuratedList<ListedWaypoint>,
   summits: readonly Summit[],
   waters: readonly Water[],
   ground: Ground,

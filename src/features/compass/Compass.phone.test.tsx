@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { headingSource } from '@features/location/services/headingSource';
+import { scriptedHeadingSource } from '@features/location/testing/scriptedHeadingSource';
 import { mapCentre } from '@features/map';
 import { changeSettings } from '@features/settings';
 import { gridReference, toLatLon } from '@shared/geo';
@@ -92,6 +94,22 @@ test('a disturbed compass shows the calibration prompt and the list', async () =
   expect(screen.getByText('Calibrate the compass')).toBeTruthy();
   expect(dial()).toBeNull();
   expect(names()).toEqual(['Mock Dodd', 'Example Pike']);
+});
+
+test('the dial takes the place of the prompt once the heading is calibrated', async () => {
+  const script = scriptedHeadingSource([
+    { status: 'uncalibrated' },
+    { status: 'ready', degrees: 75 },
+  ]);
+  jest.spyOn(headingSource, 'watch').mockImplementation(script.watch);
+  await openCompass('whileUsing');
+  await standHere();
+  act(script.playNext);
+  expect(screen.getByText('Calibrate the compass')).toBeTruthy();
+  act(script.playNext);
+  expect(screen.queryByText('Calibrate the compass')).toBeNull();
+  expect(facing()).toBe(75);
+  headingSource.watch.mockRestore();
 });
 
 test('a phone with no compass shows the prompt and the list', async () => {

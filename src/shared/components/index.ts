@@ -1,4 +1,5 @@
 export * from './ActionButton';
+export * from './AddButton';
 export * from './BlankSlate';
 export * from './Callout';
 export * from './ChoiceRow';

@@ -34,7 +34,7 @@ const SummitCompass = memo(function SummitCompass({ region }: { region: Region }
   const radius = formatDistance(radiusKm * 1000, units);
   const count = sightings.length === 1 ? '1 summit' : `${sightings.length || 'No'} summits`;
 
-  const showOnMap = ({ summit: { x, y } }: Sighting): void => {
+  const findOnMap = ({ summit: { x, y } }: Sighting): void => {
     setOpened(null);
     navigation.popTo('Tabs', { screen: 'Map', params: { show: { x, y } } });
   };
@@ -90,7 +90,7 @@ const SummitCompass = memo(function SummitCompass({ region }: { region: Region }
         <SightingPrompt
           sighting={opened}
           units={units}
-          onShowOnMap={() => showOnMap(opened)}
+          onShowOnMap={() => findOnMap(opened)}
           onClose={() => setOpened(null)}
         />
       )}

@@ -3,8 +3,15 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useSettings } from '@features/settings';
-import { ActionButton, BlankSlate, Callout, commonStyles } from '@shared/components';
-import { palette, radius, shadow, size, space } from '@shared/design';
+import {
+  ActionButton,
+  ADD_BUTTON_ROOM,
+  AddButton,
+  BlankSlate,
+  Callout,
+  commonStyles,
+} from '@shared/components';
+import { palette, space } from '@shared/design';
 import { LogbookSummary } from '../components/LogbookSummary';
 import { WalkCard } from '../components/WalkCard';
 import { dayOf } from '../rules/calendarDay';
@@ -72,15 +79,7 @@ export function LogbookScreen({ notice }: { notice?: ReactNode }) {
           ) : null
         }
       />
-      {hasEntries && (
-        <ActionButton
-          icon="plus"
-          label="Add entry"
-          colour={palette.purple}
-          onPress={add}
-          style={styles.add}
-        />
-      )}
+      {hasEntries && <AddButton label="Add entry" colour={palette.purple} onPress={add} />}
     </>
   );
 }
@@ -88,14 +87,6 @@ export function LogbookScreen({ notice }: { notice?: ReactNode }) {
 const styles = StyleSheet.create({
   failure: { margin: space.lg },
   list: { flexGrow: 1 },
-  aboveButton: { paddingBottom: size.mainButton + space.xxl },
+  aboveButton: { paddingBottom: ADD_BUTTON_ROOM },
   header: { gap: space.md },
-  add: {
-    position: 'absolute',
-    right: space.lg,
-    bottom: space.lg,
-    minHeight: size.mainButton,
-    borderRadius: radius.xl,
-    ...shadow.floating,
-  },
 });

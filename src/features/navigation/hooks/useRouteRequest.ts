@@ -20,7 +20,7 @@ const failure = (error: unknown): RouteRequest => ({
       : 'The walk could not be saved. Check that the phone has free storage, and try again.',
 });
 
-async function openRoute(routeId: string): Promise<RouteRequest> {
+async function takeRoute(routeId: string): Promise<RouteRequest> {
   const { walk } = useWalk.getState();
   if (walk?.routeId === routeId && !walk.isSimulated) return { status: 'settled' };
   const { name, course } = await courseOfRoute(routeId);
@@ -43,7 +43,7 @@ export function useRouteRequest(routeId: string | undefined) {
   const { usable } = useLocationAccess();
 
   useEffect(() => {
-    if (routeId) void openRoute(routeId).catch(failure).then(setRequest);
+    if (routeId) void takeRoute(routeId).catch(failure).then(setRequest);
   }, [routeId]);
 
   const ready = usable && request.status === 'waiting' ? request.route : null;

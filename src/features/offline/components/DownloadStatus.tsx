@@ -6,7 +6,7 @@ import { ActionButton, ask, attempt, Callout } from '@shared/components';
 import { ProgressTrack } from '@shared/components/ProgressTrack';
 import { space } from '@shared/design';
 import { describeProblem, formatMegabytes } from '../rules/problems';
-import { cancelDownload, downloadPackage } from '../services/package.service';
+import { dropDownload, downloadPackage } from '../services/package.service';
 import { usePackage } from '../store/package.store';
 import type { StoredPackage } from '../types';
 
@@ -34,7 +34,7 @@ async function confirmCancel(): Promise<void> {
     destructive: true,
   });
   if (!confirmed) return;
-  await attempt(cancelDownload, 'The download stopped, but its files could not be deleted.');
+  await attempt(dropDownload, 'The download stopped, but its files could not be deleted.');
 }
 
 /** A download's progress, what it is waiting for or why it failed. Nothing when there is none. */

@@ -24,7 +24,7 @@ import {
   state,
   wipePhone,
 } from '../testing/phoneRig';
-import { cancelDownload, deletePackage, downloadPackage, holdPackage } from './package.service';
+import { dropDownload, deletePackage, downloadPackage, holdPackage } from './package.service';
 
 jest.mock('@features/diagnostics', () => ({ recordEvent: jest.fn() }));
 jest.useFakeTimers();
@@ -151,7 +151,7 @@ describe('downloading', () => {
     onChunk(2, never);
     void downloadPackage();
     await jest.advanceTimersByTimeAsync(0);
-    await cancelDownload();
+    await dropDownload();
     await relaunch();
     await settle();
     expect(state()).toMatchObject({ staged: null, activity: { step: 'idle' } });

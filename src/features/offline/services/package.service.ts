@@ -121,7 +121,7 @@ export function holdPackage(held: boolean): void {
 }
 
 /** Stops the download and deletes what it fetched. */
-export function cancelDownload(): Promise<void> {
+export function dropDownload(): Promise<void> {
   stopJobs();
   return inTurn(() => dropStaged().finally(() => usePackage.setState({ activity: IDLE })));
 }
@@ -129,7 +129,7 @@ export function cancelDownload(): Promise<void> {
 /** Deletes the package and any download. False, with nothing changed, during a walk. */
 export async function deletePackage(): Promise<boolean> {
   if (isInUse(usePackage.getState())) return false;
-  await cancelDownload();
+  await dropDownload();
   return inTurn(async () => {
     if (isInUse(usePackage.getState())) return false;
     await forgetPackages();

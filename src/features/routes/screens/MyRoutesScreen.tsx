@@ -1,7 +1,14 @@
 import { memo, useCallback } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ActionButton, attempt, BlankSlate, commonStyles, toast } from '@shared/components';
-import { radius, shadow, size, space } from '@shared/design';
+import {
+  ActionButton,
+  ADD_BUTTON_ROOM,
+  AddButton,
+  attempt,
+  BlankSlate,
+  commonStyles,
+  toast,
+} from '@shared/components';
 import type { TabProps } from '@shared/screens';
 import { SavedWalkCard, type CardAction } from '../components/SavedWalkCard';
 import { replanRoute } from '../services/myRoutes.service';
@@ -40,19 +47,11 @@ export const MyRoutesScreen = memo(function MyRoutesScreen({ navigation }: TabPr
         contentContainerStyle={[commonStyles.column, styles.list]}
         renderItem={({ item }) => <SavedWalkCard route={item} onAction={onAction} />}
       />
-      <ActionButton label="New route" icon="plus" style={styles.add} onPress={chooseStart} />
+      <AddButton label="New route" onPress={chooseStart} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: size.mainButton + space.xxl },
-  add: {
-    position: 'absolute',
-    right: space.lg,
-    bottom: space.lg,
-    minHeight: size.mainButton,
-    borderRadius: radius.xl,
-    ...shadow.floating,
-  },
+  list: { paddingBottom: ADD_BUTTON_ROOM },
 });

@@ -4,7 +4,7 @@ import type { Region } from '@region';
 import { joinLegs, PlanRefusal, planRoute, type Course, type Plan } from '@walking';
 import { fitName } from '../rules/routeName';
 import { recheckRoute, retraceRoute, routeFromPlan } from '../rules/savedRoute';
-import { dropFromList, routeList, showInList } from '../store/routeList.store';
+import { dropFromList, myRoutes, showInList } from '../store/routeList.store';
 import type { Route } from '../types';
 import { changeRoute, readRoute, readSummaries, removeRoute } from './routes.repository';
 
@@ -71,7 +71,7 @@ export async function courseOfRoute(id: string): Promise<Route & { course: Cours
 
 // One at a time, so that screens and fixes are served in between.
 async function recheckAll(region: Region | null): Promise<void> {
-  for (const { id, checkedVersion } of routeList.getState().routes) {
+  for (const { id, checkedVersion } of myRoutes.getState().routes) {
     if (!region || region !== currentRegion()) return;
     if (checkedVersion === region.version) continue;
     // A route that cannot be stored now is checked again at the next launch, and before any walk.
@@ -83,7 +83,7 @@ let stopWatching: (() => void) | undefined;
 
 /** Loads the list, and keeps every route checked against the live package. */
 export async function restoreRoutes(): Promise<void> {
-  routeList.setState({ routes: await readSummaries() });
+  myRoutes.setState({ routes: await readSummaries() });
   stopWatching?.();
   stopWatching = onRegionChange((region) => void recheckAll(region));
   void recheckAll(currentRegion());
