@@ -75,11 +75,9 @@ describe('the map, by touch', () => {
     await map.show(SAMPLEBY, 4);
     const start = await map.pixelOf(SAMPLEBY);
     const { commits } = await renders();
-    await map.drag([{ x: 100, y: 250 }], [{ x: 140, y: 290 }], 40);
-    await map.touch('touchEnd');
-    await map.settle();
+    await map.pan({ x: 100, y: 250 }, { x: 140, y: 290 });
     assertNear(await map.pixelOf(SAMPLEBY), { x: start.x + 40, y: start.y + 40 }, 25);
-    assert.ok((await renders()).commits - commits <= 4);
+    assert.ok((await renders()).commits - commits <= 2);
   });
 
   test('a pin lies on its ground, and a drag from it is not a tap', async () => {
@@ -185,7 +183,7 @@ test('the map answers to a mouse in a desktop window', async (t) => {
 
   await page.mouse.down();
   await page.mouse.move(pin.x - 80, pin.y, { steps: 40 });
-  await page.waitForTimeout(200);
+  await page.waitForTimeout(300);
   await page.mouse.up();
   await map.settle();
   assertNear(await map.pixelOf(SAMPLEBY), { x: pin.x - 80, y: pin.y }, 15);

@@ -2,8 +2,9 @@ import { LEVELS, type Caption } from '@region';
 import type { LevelWriter } from '@region/write';
 import { gridDistance, lineLength, type GridLine, type GridPoint } from '@shared/geo';
 import { foldName } from '@shared/search';
+import { pointsAlong } from '../network/lines';
 import type { MapInput, SourceLine } from '../types';
-import { chained, walkAlong } from './geometry';
+import { chained } from './geometry';
 
 /** A stretch can carry text if its ends are at least this share of its length apart. */
 const STRAIGHTNESS = 0.94;
@@ -18,17 +19,19 @@ function straights(
   spanM: number,
   spacingM: number,
 ): Omit<Caption, 'kind' | 'text'>[] {
-  const [tail, middle, head] = [walkAlong(line), walkAlong(line), walkAlong(line)];
-  const length = lineLength(line);
+  const stepM = spanM / 2;
+  const distances = Array.from({ length: lineLength(line) / stepM + 1 }, (_, i) => i * stepM);
+  const points = pointsAlong(line, distances);
+  const spacing = Math.ceil(spacingM / stepM);
   const found = [];
-  for (let at = Math.min(spacingM, length - spanM) / 3; at >= 0 && at + spanM <= length;) {
-    const [from, to] = [tail(at), head(at + spanM)];
+  for (let i = Math.floor(Math.min(spacing, points.length) / 3); i + 2 < points.length;) {
+    const [from, middle, to] = points.slice(i, i + 3);
     const isStraight = gridDistance(from, to) >= STRAIGHTNESS * spanM;
     if (isStraight) {
       const angle = (-Math.atan((to.y - from.y) / (to.x - from.x)) * 180) / Math.PI;
-      found.push({ ...middle(at + spanM / 2), angle });
+      found.push({ ...middle, angle });
     }
-    at += isStraight ? spacingM : spanM / 2;
+    i += isStraight ? spacing : 1;
   }
   return found;
 }
@@ -68,7 +71,7 @@ function pointNames({ sources, ways, places }: MapInput): Caption[] {
       kind,
       text,
       angle: 0,
-      ...walkAlong(line)(lineLength(line) / 2),
+      ...pointsAlong(line, [lineLength(line) / 2])[0],
     }));
   const features = sources.points.flatMap(({ tags, x, y }): Caption[] =>
     tags.name && (tags.place === 'locality' || tags.natural === 'peak')

@@ -1,18 +1,12 @@
 import { clipPolygon } from 'lineclip';
-import simplify from 'simplify-js';
 import type { GridBounds, GridLine, GridPoint } from '@shared/geo';
+import { reversed } from '../network/lines';
 
 export function pointsOf(line: GridLine): GridPoint[] {
   return Array.from({ length: line.length / 2 }, (_, i) => ({
     x: line[2 * i],
     y: line[2 * i + 1],
   }));
-}
-
-export function simplified(line: GridLine, toleranceM: number): GridLine {
-  const flat: number[] = [];
-  for (const { x, y } of simplify(pointsOf(line), toleranceM, true)) flat.push(x, y);
-  return flat;
 }
 
 /** In square metres, and positive for a ring that runs anticlockwise. */
@@ -22,10 +16,6 @@ export function signedArea(ring: GridLine): number {
     twice += (ring[i - 2] - ring[i]) * (ring[i - 1] + ring[i + 1]);
   }
   return twice / 2;
-}
-
-export function reversed(line: GridLine): GridLine {
-  return line.map((_, i) => line[line.length - 2 - i + 2 * (i % 2)]);
 }
 
 /** The part of a closed ring within the bounds, closed again. It is empty if there is none. */
@@ -83,20 +73,4 @@ export function chained(lines: readonly GridLine[]): GridLine[] {
     }
   };
   return lines.flatMap((line) => (unused.delete(line) ? [grown(reversed(grown(line)))] : []));
-}
-
-/** Returns a function that gives the point at a distance along the line, for rising distances. */
-export function walkAlong(line: GridLine): (metres: number) => GridPoint {
-  let at = 0;
-  let passed = 0;
-  return (metres) => {
-    for (; at < line.length - 2; at += 2) {
-      const [dx, dy] = [line[at + 2] - line[at], line[at + 3] - line[at + 1]];
-      const length = Math.hypot(dx, dy);
-      const share = (metres - passed) / length;
-      if (share <= 1) return { x: line[at] + dx * share, y: line[at + 1] + dy * share };
-      passed += length;
-    }
-    return { x: line[at], y: line[at + 1] };
-  };
 }

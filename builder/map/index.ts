@@ -1,11 +1,12 @@
 import { LEVELS, type Layer } from '@region';
 import { LevelWriter, type HeightGrid } from '@region/write';
 import { lineLength, type GridLine } from '@shared/geo';
+import { simplified } from '../network/lines';
 import type { BuildMap, MapInput } from '../types';
 import { addContourHeights, addNames } from './captions';
 import { areaLayer, CONTOUR_INTERVALS, lineLayer, showsAt, wayLayer } from './classify';
 import { traceContours, traceSea } from './contours';
-import { chained, simplified } from './geometry';
+import { chained } from './geometry';
 import { buildRelief } from './relief';
 import { addArea, addBogLines, addCragFace, addLine } from './shapes';
 

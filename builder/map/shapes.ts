@@ -3,15 +3,8 @@ import type { HeightGrid, LevelWriter } from '@region/write';
 import { lineBounds, lineLength, type GridBounds, type GridLine } from '@shared/geo';
 import { centreOf } from '@shared/geo/bounds';
 import { gridHeight } from '../network/ground';
-import {
-  clipRing,
-  hatching,
-  offsetRight,
-  pointsOf,
-  reversed,
-  signedArea,
-  simplified,
-} from './geometry';
+import { reversed, simplified } from '../network/lines';
+import { clipRing, hatching, offsetRight, pointsOf, signedArea } from './geometry';
 
 // All in a level's units, of which about three to seven make a pixel.
 const TOLERANCE = 1.4;

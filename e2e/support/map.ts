@@ -94,7 +94,7 @@ export function mapOn(page: Page, region: Pick<Region, 'about'>) {
   /** Drags with one finger, which stops before it lifts so that the map does not coast. */
   async function pan(from: Pixel, to: Pixel) {
     await drag([from], [to]);
-    await page.waitForTimeout(150);
+    await page.waitForTimeout(300);
     await touch('touchEnd');
     await settle();
   }
@@ -103,10 +103,11 @@ export function mapOn(page: Page, region: Pick<Region, 'about'>) {
   async function flick(from: Pixel, to: Pixel) {
     const start = Date.now() / 1000;
     await touch('touchStart', [from], start);
-    for (let step = 1; step <= 10; step++) {
+    for (let step = 1; step < 10; step++) {
       await touch('touchMove', [between(from, to, step / 10)], start + step / 100);
     }
-    await touch('touchEnd', [], start + 0.1);
+    // Sent together, so that a busy machine cannot make the finger rest.
+    await Promise.all([touch('touchMove', [to], start + 0.1), touch('touchEnd', [], start + 0.1)]);
     await settle();
   }
 

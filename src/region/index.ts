@@ -8,7 +8,6 @@ export { openRegion, type Region } from './region';
 export type { Terrain } from './terrain';
 export {
   CRAG_FACE_M,
-  LAYERS,
   levelFor,
   LEVELS,
   OVERHANG_UNITS,
@@ -17,4 +16,4 @@ export {
   type Caption,
   type Layer,
 } from './tiles/layout';
-export type { Picture, Tile, Tiles } from './tiles/tiles';
+export type { Picture, Tiles } from './tiles/tiles';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 import type { PixelBox } from '../rules/sheet';
+import { Canvas } from './Canvas';
 import { layerStyles } from './layerStyles';
 
 interface SheetSvgProps {
@@ -12,20 +12,13 @@ interface SheetSvgProps {
 
 /** A drawing that covers a sheet, in its frame's pixels. Touches pass through it. */
 export function SheetSvg({ box, testID, children }: SheetSvgProps) {
-  const { left, top, width, height } = box;
   return (
-    <View
-      aria-hidden
-      testID={testID}
-      style={[layerStyles.moving, styles.sheet, { left, top, width, height }]}
-    >
-      <Svg width={width} height={height} viewBox={`${left} ${top} ${width} ${height}`}>
-        {children}
-      </Svg>
+    <View aria-hidden testID={testID} style={[layerStyles.moving, styles.sheet, box]}>
+      <Canvas box={box}>{children}</Canvas>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: { pointerEvents: 'none' },
+  sheet: { overflow: 'hidden', pointerEvents: 'none' },
 });

@@ -24,6 +24,8 @@ const LONG_PRESS_MS = 450;
 const SLOP = 10;
 /** In pixels a second. A slower lift is a stop, not a throw. */
 const LEAST_FLING = 150;
+/** A browser reports the last speed that it saw, however long the finger has rested since. */
+const STOPPED_MS = 100;
 const DECELERATION = 0.996;
 
 export function useMapGestures(
@@ -33,6 +35,7 @@ export function useMapGestures(
   { onSeize, onLift, onLongPress }: GestureListeners,
 ): ComposedGesture {
   const hasPinched = useSharedValue(false);
+  const movedAt = useSharedValue(0);
   const focus = useSharedValue({ x: 0, y: 0 });
 
   return useMemo(() => {
@@ -53,12 +56,15 @@ export function useMapGestures(
       .onChange(({ changeX, changeY }) => {
         'worklet';
         const { x, y, scale } = readCamera(camera);
+        movedAt.set(performance.now());
         const dragged = { x: x - changeX * scale, y: y + changeY * scale, scale };
         placeCamera(camera, confine(dragged, region, viewport));
       })
       .onEnd(({ velocityX, velocityY }) => {
         'worklet';
-        if (hasPinched.get() || Math.hypot(velocityX, velocityY) < LEAST_FLING) return;
+        const hasStopped = performance.now() - movedAt.get() > STOPPED_MS;
+        if (hasPinched.get() || hasStopped || Math.hypot(velocityX, velocityY) < LEAST_FLING)
+          return;
         const scale = camera.scale.get();
         const range = panRange(region, viewport, scale);
         // A decay stops at a fixed low speed, so it runs in pixels and is scaled to metres.
@@ -118,5 +124,5 @@ export function useMapGestures(
       });
 
     return Gesture.Simultaneous(pan, pinch, doubleTap, longPress);
-  }, [camera, viewport, region, hasPinched, focus, onSeize, onLift, onLongPress]);
+  }, [camera, viewport, region, hasPinched, movedAt, focus, onSeize, onLift, onLongPress]);
 }

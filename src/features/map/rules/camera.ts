@@ -14,7 +14,7 @@ export interface Viewport {
 }
 
 /** In metres to a pixel. The data holds nothing finer. */
-export const CLOSEST_SCALE = 1;
+const CLOSEST_SCALE = 1;
 /** Shows 10 m contours and every crag: about 1:25,000 on a phone. */
 export const WALKING_SCALE = 4;
 /** How far a mouse wheel scrolls to double the zoom. */
@@ -42,7 +42,7 @@ export function openOffset({ top, bottom }: Viewport): number {
 }
 
 /** From the closest scale to the one that shows the whole region. */
-export function scaleRange(region: GridBounds, viewport: Viewport): [number, number] {
+function scaleRange(region: GridBounds, viewport: Viewport): [number, number] {
   'worklet';
   const whole = Math.max(
     (region.maxX - region.minX) / viewport.width,

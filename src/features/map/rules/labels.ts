@@ -46,8 +46,8 @@ const ON_THE_SPOT = [[0, 0]];
  */
 const CAPTION_RULES = [
   { kind: 'scramble', coarsest: 14, gap: 2, most: 12 },
+  { kind: 'feature', coarsest: 6, gap: 10, most: 28 },
   { kind: 'contour', coarsest: 18, gap: 26, most: 26 },
-  { kind: 'feature', coarsest: 6, gap: 16, most: 26 },
   { kind: 'beck', coarsest: 7, gap: 14, most: 12 },
   { kind: 'crag', coarsest: 5, gap: 16, most: 14 },
 ] as const;

@@ -1,6 +1,6 @@
 import { INKS } from './inks';
 
-export interface Lettering {
+interface Lettering {
   face: 'regular' | 'bold' | 'italic';
   size: number;
   colour: string;
