@@ -32,7 +32,8 @@ export const PlanDetails = memo(function PlanDetails({
   const navigation = useNavigation();
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const [isFinding, setIsFinding] = useState(false);
-  const charted = useDeferredValue(plan);
+  // The chart, the list and the search for scrambles follow a frame after the map and the totals.
+  const settled = useDeferredValue<Plan | null>(plan, null);
   const endsAwayFromStart = waypoints[0]?.nodeId !== waypoints[waypoints.length - 1]?.nodeId;
   const lacksStart = waypoints.length < 2 && waypoints[0]?.source !== 'start';
 
@@ -85,13 +86,11 @@ export const PlanDetails = memo(function PlanDetails({
       </View>
       {suggestions.length > 0 && <NextStops suggestions={suggestions} onPick={pick} />}
       <View style={styles.inset}>
-        <ScrambleOffers plan={plan} />
-        {planProblem(charted) === null && <HeightProfile plan={charted} />}
+        {settled && <ScrambleOffers plan={settled} />}
+        {settled && planProblem(settled) === null && <HeightProfile plan={settled} />}
         <ScrambleWarnings plan={plan} />
       </View>
-      <View style={styles.stops}>
-        <StopList plan={plan} scroller={scroller} />
-      </View>
+      <View style={styles.stops}>{settled && <StopList plan={settled} scroller={scroller} />}</View>
       {isFinding && (
         <PlaceFinder region={region} onPick={pick} onDismiss={() => setIsFinding(false)} />
       )}

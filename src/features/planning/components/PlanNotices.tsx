@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { ActionButton, Callout } from '@shared/components';
 import { palette } from '@shared/design';
 import { planProblem, type Plan } from '@walking';
@@ -25,9 +25,7 @@ export const ScrambleWarnings = memo(function ScrambleWarnings({ plan }: { plan:
 });
 
 /** Names the scrambles that legs go round, and offers each. */
-export const ScrambleOffers = memo(function ScrambleOffers({ plan: current }: { plan: Plan }) {
-  // Finding them is a second search, which need not hold up drawing the edit.
-  const plan = useDeferredValue(current);
+export const ScrambleOffers = memo(function ScrambleOffers({ plan }: { plan: Plan }) {
   const { region, legs, waypoints } = plan;
   const offers = legs.flatMap((leg, index) => {
     const offer = leg && scrambleOffer(region.network, leg);
@@ -43,8 +41,7 @@ export const ScrambleOffers = memo(function ScrambleOffers({ plan: current }: { 
             look="outlined"
             colour={palette.blue}
             label={`Take it to ${waypoints[index + 1].label}`}
-            disabled={plan !== current}
-            onPress={() => void tryEdit(() => insertAfter(region, index, waypoint))}
+            onPress={() => void tryEdit(() => insertAfter(region, waypoints[index], waypoint))}
           />
         ))}
     </Callout>

@@ -1,9 +1,9 @@
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import type { Plan, Waypoint } from '@walking';
-import { removeAt, shiftWaypoint } from '../services/planEdits.service';
+import { shiftStop } from '../services/planEdits.service';
 import { StopRow } from './StopRow';
 
 // A loop visits one node twice, so a row is known by its waypoint object, not by its node.
@@ -24,17 +24,8 @@ interface StopListProps {
 
 export const StopList = memo(function StopList({ plan, scroller }: StopListProps) {
   const { region, waypoints, legs } = plan;
-  const [openKey, setOpenKey] = useState<string | null>(null);
+  const [open, setOpen] = useState<Waypoint | null>(null);
   const data = useMemo(() => [...waypoints], [waypoints]);
-  const toggle = useCallback(
-    (key: string) => setOpenKey((open) => (open === key ? null : key)),
-    [],
-  );
-  const shift = useCallback(
-    (from: number, to: number) => shiftWaypoint(region, from, to),
-    [region],
-  );
-  const remove = useCallback((index: number) => removeAt(region, index), [region]);
   return (
     <Sortable.Grid
       customHandle
@@ -46,18 +37,16 @@ export const StopList = memo(function StopList({ plan, scroller }: StopListProps
       overDrag="vertical"
       itemEntering={null}
       itemExiting={null}
-      onDragEnd={({ fromIndex, toIndex }) => shift(fromIndex, toIndex)}
+      onDragEnd={({ fromIndex, toIndex }) => shiftStop(region, waypoints[fromIndex], toIndex)}
       renderItem={({ item, index }) => (
         <StopRow
-          id={rowKey(item)}
+          region={region}
           index={index}
-          label={item.label}
+          waypoint={item}
           leg={legs[index - 1]}
           isLast={index === waypoints.length - 1}
-          isOpen={rowKey(item) === openKey}
-          onToggle={toggle}
-          onShift={shift}
-          onRemove={remove}
+          isOpen={item === open}
+          onOpen={setOpen}
         />
       )}
     />

@@ -3,36 +3,35 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Sortable from 'react-native-sortables';
 import { useSettings } from '@features/settings';
+import type { Region } from '@region';
 import { ActionButton, commonStyles, Glyph, GlyphButton } from '@shared/components';
 import { font, palette, radius, size } from '@shared/design';
 import { formatDistance, formatEstimate, formatHeight } from '@shared/units';
-import type { Leg } from '@walking';
+import type { Leg, Waypoint } from '@walking';
+import { dropStop, shiftStop } from '../services/planEdits.service';
 
 interface StopRowProps {
-  id: string;
+  region: Region;
   index: number;
-  label: string;
+  waypoint: Waypoint;
   /** The leg that arrives here: null if there is no way, and absent at the start. */
   leg?: Leg | null;
   isLast: boolean;
   isOpen: boolean;
-  onToggle: (id: string) => void;
-  onShift: (from: number, to: number) => void;
-  onRemove: (index: number) => void;
+  onOpen: (waypoint: Waypoint | null) => void;
 }
 
 /** A waypoint and its leg's figures. A tap unfolds buttons that move it without dragging. */
 export const StopRow = memo(function StopRow({
-  id,
+  region,
   index,
-  label,
+  waypoint,
   leg,
   isLast,
   isOpen,
-  onToggle,
-  onShift,
-  onRemove,
+  onOpen,
 }: StopRowProps) {
+  const { label } = waypoint;
   const { units, paceFactor } = useSettings();
   const figures = leg && [
     formatDistance(leg.totals.distanceM, units),
@@ -58,7 +57,7 @@ export const StopRow = memo(function StopRow({
           aria-expanded={isOpen}
           accessibilityHint="Shows buttons that move this waypoint"
           style={({ pressed }) => [styles.text, pressed && commonStyles.pressed]}
-          onPress={() => onToggle(id)}
+          onPress={() => onOpen(isOpen ? null : waypoint)}
         >
           <Text variant="titleMedium">{label}</Text>
           {leg === null ? (
@@ -73,7 +72,7 @@ export const StopRow = memo(function StopRow({
           icon="close"
           colour={palette.inkSoft}
           label={`Remove waypoint ${index + 1}, ${label}`}
-          onPress={() => onRemove(index)}
+          onPress={() => dropStop(region, waypoint)}
         />
       </View>
       {isOpen && (
@@ -83,14 +82,14 @@ export const StopRow = memo(function StopRow({
             icon="arrow-up"
             label="Move up"
             disabled={index === 0}
-            onPress={() => onShift(index, index - 1)}
+            onPress={() => shiftStop(region, waypoint, index - 1)}
           />
           <ActionButton
             look="plain"
             icon="arrow-down"
             label="Move down"
             disabled={isLast}
-            onPress={() => onShift(index, index + 1)}
+            onPress={() => shiftStop(region, waypoint, index + 1)}
           />
         </View>
       )}

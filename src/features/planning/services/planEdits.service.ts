@@ -60,18 +60,20 @@ export function reversePlan(region: Region): void {
   editWaypoints(region, (waypoints) => [...waypoints].reverse());
 }
 
-export function insertAfter(region: Region, index: number, waypoint: Waypoint): void {
-  editWaypoints(region, (all) => [...all.slice(0, index + 1), waypoint, ...all.slice(index + 1)]);
+// These name a waypoint by its object and not its place, as the list can be a frame behind the plan.
+
+export function insertAfter(region: Region, before: Waypoint, added: Waypoint): void {
+  editWaypoints(region, (all) => all.flatMap((stop) => (stop === before ? [stop, added] : stop)));
 }
 
-export function removeAt(region: Region, index: number): void {
-  editWaypoints(region, (waypoints) => waypoints.filter((_, i) => i !== index));
+export function dropStop(region: Region, dropped: Waypoint): void {
+  editWaypoints(region, (all) => all.filter((stop) => stop !== dropped));
 }
 
-export function shiftWaypoint(region: Region, from: number, to: number): void {
-  editWaypoints(region, (waypoints) => {
-    const others = waypoints.filter((_, i) => i !== from);
-    others.splice(to, 0, waypoints[from]);
+export function shiftStop(region: Region, moved: Waypoint, to: number): void {
+  editWaypoints(region, (all) => {
+    const others = all.filter((stop) => stop !== moved);
+    if (others.length < all.length) others.splice(to, 0, moved);
     return others;
   });
 }
