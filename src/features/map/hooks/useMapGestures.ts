@@ -28,6 +28,11 @@ const LEAST_FLING = 150;
 const STOPPED_MS = 100;
 const DECELERATION = 0.996;
 
+function clockMs(): number {
+  'worklet';
+  return performance.now();
+}
+
 export function useMapGestures(
   camera: LiveCamera,
   viewport: Viewport,
@@ -56,13 +61,13 @@ export function useMapGestures(
       .onChange(({ changeX, changeY }) => {
         'worklet';
         const { x, y, scale } = readCamera(camera);
-        movedAt.set(performance.now());
+        movedAt.set(clockMs());
         const dragged = { x: x - changeX * scale, y: y + changeY * scale, scale };
         placeCamera(camera, confine(dragged, region, viewport));
       })
       .onEnd(({ velocityX, velocityY }) => {
         'worklet';
-        const hasStopped = performance.now() - movedAt.get() > STOPPED_MS;
+        const hasStopped = clockMs() - movedAt.get() > STOPPED_MS;
         if (hasPinched.get() || hasStopped || Math.hypot(velocityX, velocityY) < LEAST_FLING)
           return;
         const scale = camera.scale.get();
