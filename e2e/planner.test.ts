@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { test } from 'node:test';
+import { Sections } from '@region';
+import { packSections } from '@region/write';
+import { publishPackage } from '../builder/publish';
+import { scratchFolder } from '../test/packageVersions';
 import { SAMPLE_FOLDER, sampleRegion } from '../test/regions';
+import { toyNetwork, toyPoint } from '../test/toyRegion';
+import { readPackageBytes } from '../tools/packageFolder';
 import { openPreview } from '../tools/preview';
 import {
   addPlace,
@@ -18,8 +24,8 @@ import { mapOn } from './support/map';
 const OPEN_FELL = { x: 276000, y: 447500 };
 const TARN_PATH = { x: 279300, y: 446180 };
 
-async function openOffline(t, options = {}) {
-  const preview = await openPreview(SAMPLE_FOLDER, options);
+async function openOffline(t, options = {}, folder = SAMPLE_FOLDER) {
+  const preview = await openPreview(folder, options);
   t.after(async () => {
     await preview.close();
     assert.deepEqual(preview.errors, []);
@@ -44,6 +50,35 @@ test('acceptance 2: offline, a start and two recommended waypoints give totals a
   assert.ok(numberIn(await figure(page, 'Distance')) > 3);
   assert.ok(numberIn(await figure(page, 'Ascent')) > 300);
   assert.match(await figure(page, 'Walking time'), /^\d h \d*[05] min$/);
+});
+
+test('acceptance 3: one leg of 5.0 km with 600 m of ascent shows 2 h 0 min', async (t) => {
+  // The sample valley, with one even slope in place of its network.
+  const slope = toyNetwork(
+    [
+      {
+        through: [
+          [0, 0],
+          [5000, 0],
+        ],
+      },
+    ],
+    (x) => x * 0.12,
+  );
+  const { parts } = new Sections(readPackageBytes(SAMPLE_FOLDER));
+  const folder = scratchFolder();
+  t.after(() => rmSync(folder, { recursive: true }));
+  publishPackage(folder, packSections({ ...Object.fromEntries(parts), ...slope }), {});
+
+  const { page, map } = await openOffline(t, {}, folder);
+  await openTab(page, 'Planner');
+  await map.longPress(toyPoint(-60, 0));
+  await map.longPress(toyPoint(5060, 0));
+  await stop(page, 2).waitFor();
+  const shown = await Promise.all(
+    ['Distance', 'Ascent', 'Walking time'].map((label) => figure(page, label)),
+  );
+  assert.deepEqual(shown, ['5.0 km', '600 m', '2 h 0 min']);
 });
 
 test('acceptance 4: a long-press 500 m from any path adds nothing, and one on a path adds a waypoint', async (t) => {

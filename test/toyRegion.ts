@@ -10,16 +10,16 @@ import {
 import { gridDistance } from '@shared/geo';
 import { waypointNear } from '@walking';
 
-// Out in the Irish Sea, so that no toy path can be taken for a real one.
-const ORIGIN = { x: 250_000, y: 450_000 };
+// In the sample valley, so that no toy path can be taken for a real one.
+const ORIGIN = { x: 277_000, y: 445_000 };
 
 export const toyPoint = (x, y) => ({ x: ORIGIN.x + x, y: ORIGIN.y + y });
 
 /**
- * A region of straight paths through [x, y] corners, with a node at least every 100 m.
+ * The sections of a network of straight paths through [x, y] corners, with a node at least every 100 m.
  * Paths join where they share a corner. A path with `scramble` is that scramble.
  */
-export function toyRegion(paths, { heightAt = (_x, _y) => 0, version = 'toy', ...places } = {}) {
+export function toyNetwork(paths, heightAt = (_x, _y) => 0) {
   const draft: NetworkDraft = { nodes: [], segments: [], scrambles: [] };
   const height = ({ x, y }) => heightAt(x - ORIGIN.x, y - ORIGIN.y);
   const between = (a, b, share) => ({ x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share });
@@ -51,7 +51,11 @@ export function toyRegion(paths, { heightAt = (_x, _y) => 0, version = 'toy', ..
       }
     });
   }
-  const network = new Network(new Sections(packSections(encodeNetwork(draft))));
+  return encodeNetwork(draft);
+}
+
+export function toyRegion(paths, { heightAt, version = 'toy', ...places } = {}) {
+  const network = new Network(new Sections(packSections(toyNetwork(paths, heightAt))));
   const empty = { startPoints: [], summits: [], waypoints: [], localities: [] };
   return { version, network, about: { credits: [] }, ...empty, ...places } as Region;
 }

@@ -19,7 +19,7 @@ test('a press snaps to the nearest node within 150 m, and no further', () => {
 });
 
 test('a pressed waypoint is named by its path and grid reference', () => {
-  expect(pressAt(region, [3100, 0])[0].label).toBe('Island Way, SC 531 500');
+  expect(pressAt(region, [3100, 0])[0].label).toBe('Island Way, SC 801 450');
 });
 
 test('a leg goes round a scramble unless it starts or ends on it', () => {
