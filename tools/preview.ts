@@ -6,7 +6,7 @@ import { createServer } from '../server/createServer';
 import { launchChromium } from './chromium';
 import { webFolder } from './webBuild';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 
 /** The exported preview in a fresh, phone-sized touch browser, with its own server on loopback. */
 export async function openPreview(packageFolder: string, options: BrowserContextOptions = {}) {

@@ -1,7 +1,6 @@
 import { CRAG_FACE_M, LEVELS, OVERHANG_UNITS, TILE_UNITS, type Layer } from '@region';
 import type { HeightGrid, LevelWriter } from '@region/write';
-import { lineBounds, lineLength, type GridBounds, type GridLine } from '@shared/geo';
-import { centreOf } from '@shared/geo/bounds';
+import { centreOf, lineBounds, lineLength, type GridBounds, type GridLine } from '@shared/geo';
 import { gridHeight } from '../network/ground';
 import { reversed, simplified } from '../network/lines';
 import { clipRing, hatching, offsetRight, pointsOf, signedArea } from './geometry';

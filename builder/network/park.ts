@@ -1,5 +1,4 @@
-import { isWithin, type GridPoint } from '@shared/geo';
-import { centreOf } from '@shared/geo/bounds';
+import { centreOf, isWithin, type GridPoint } from '@shared/geo';
 import type { Sources } from '../types';
 import { LineIndex } from './lines';
 

@@ -3,8 +3,14 @@ import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import type { Feature, Position } from 'geojson';
-import { isWithin, lineBounds, toGrid, type GridBounds, type GridLine } from '@shared/geo';
-import { overlaps } from '@shared/geo/bounds';
+import {
+  overlaps,
+  isWithin,
+  lineBounds,
+  toGrid,
+  type GridBounds,
+  type GridLine,
+} from '@shared/geo';
 import { messageOf, SourceError } from '../errors';
 import type { Sources, Tags } from '../types';
 

@@ -4,7 +4,7 @@ const named = { id: z.string(), name: z.string(), x: z.number(), y: z.number() }
 const degrees = { lat: z.number(), lon: z.number() };
 
 export const PARKING_KINDS = ['free', 'pay', 'limited', 'none', 'unknown'] as const;
-export const WAYPOINT_KINDS = ['summit', 'tarn', 'pass', 'junction', 'viewpoint'] as const;
+const WAYPOINT_KINDS = ['summit', 'tarn', 'pass', 'junction', 'viewpoint'] as const;
 
 const startPointSchema = z.object({
   ...named,

@@ -15,7 +15,7 @@ const frameSchema = z.object({
   rows: z.number().int().min(2),
 });
 
-export type GridFrame = z.infer<typeof frameSchema>;
+type GridFrame = z.infer<typeof frameSchema>;
 
 export interface HeightGrid extends GridFrame {
   heights: Float32Array;

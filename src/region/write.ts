@@ -2,5 +2,5 @@
 export { jsonSection, packSections, type SectionMap } from './container';
 export * from './network/draft';
 export { encodeNetwork } from './network/encode';
-export { encodeTerrain, interpolateHeight, type GridFrame, type HeightGrid } from './terrain';
+export { encodeTerrain, interpolateHeight, type HeightGrid } from './terrain';
 export { encodePictures, LevelWriter, type PictureDraft } from './tiles/encode';

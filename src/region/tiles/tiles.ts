@@ -1,5 +1,4 @@
-import type { GridBounds } from '@shared/geo';
-import { overlaps } from '@shared/geo/bounds';
+import { overlaps, type GridBounds } from '@shared/geo';
 import type { Sections } from '../container';
 import {
   CAPTION_HEADER_BYTES,

@@ -1,3 +1,4 @@
+export * from './bounds';
 export * from './nationalGrid';
 export * from './plane';
 export * from './sphere';

@@ -14,7 +14,7 @@ function withThousands(digits: string): string {
 }
 
 /** "8.4 km" or "5.2 mi". */
-export function formatDistance(metres: number, units: Units): string {
+export function formatLength(metres: number, units: Units): string {
   const scale = UNIT_SCALES[units].distance;
   return `${withThousands((metres / scale.metres).toFixed(1))} ${scale.symbol}`;
 }
@@ -29,11 +29,11 @@ export function formatHeight(metres: number, units: Units): string {
 export function formatRange(metres: number, units: Units): string {
   const { metres: size } = UNIT_SCALES[units].height;
   const nearestTen = Math.round(metres / size / 10) * 10;
-  return nearestTen < 1000 ? formatHeight(nearestTen * size, units) : formatDistance(metres, units);
+  return nearestTen < 1000 ? formatHeight(nearestTen * size, units) : formatLength(metres, units);
 }
 
 /** A measured time, to the minute: "45 min" or "2 h 0 min". */
-export function formatDuration(minutes: number): string {
+export function formatMinutes(minutes: number): string {
   const whole = Math.round(minutes);
   const hours = Math.floor(whole / 60);
   return hours > 0 ? `${withThousands(String(hours))} h ${whole % 60} min` : `${whole} min`;
@@ -42,5 +42,5 @@ export function formatDuration(minutes: number): string {
 /** An estimated time, to the nearest five minutes. */
 export function formatEstimate(minutes: number): string {
   const rounded = Math.round(minutes / 5) * 5;
-  return rounded === 0 && minutes > 0 ? '< 5 min' : formatDuration(rounded);
+  return rounded === 0 && minutes > 0 ? '< 5 min' : formatMinutes(rounded);
 }

@@ -1,7 +1,7 @@
-import { formatDistance, formatDuration, formatEstimate, formatHeight, formatRange } from '.';
+import { formatLength, formatMinutes, formatEstimate, formatHeight, formatRange } from '.';
 
 test('distances and heights follow the units', () => {
-  expect([formatDistance(8440, 'metric'), formatDistance(8440, 'imperial')]).toEqual([
+  expect([formatLength(8440, 'metric'), formatLength(8440, 'imperial')]).toEqual([
     '8.4 km',
     '5.2 mi',
   ]);
@@ -20,7 +20,7 @@ test('a range changes to the larger unit before it reaches four figures', () => 
 });
 
 test('a time that rounds up to the hour carries', () => {
-  expect(formatDuration(119.6)).toBe('2 h 0 min');
+  expect(formatMinutes(119.6)).toBe('2 h 0 min');
   expect([0, 2, 57.4, 57.5].map(formatEstimate)).toEqual([
     '0 min',
     '< 5 min',

@@ -12,7 +12,7 @@ import { Callout, commonStyles, StepSlider } from '@shared/components';
 import { space } from '@shared/design';
 import { gridReference, toGrid, toLatLon } from '@shared/geo';
 import type { StackProps } from '@shared/screens';
-import { formatDistance } from '@shared/units';
+import { formatLength } from '@shared/units';
 import { DialOrPrompt } from '../components/DialOrPrompt';
 import { SightingPrompt } from '../components/SightingPrompt';
 import { SightingRow } from '../components/SightingRow';
@@ -31,7 +31,7 @@ const SummitCompass = memo(function SummitCompass({ region }: { region: Region }
     () => sightSummits(region.summits, { lat, lon }, radiusKm * 1000),
     [region, lat, lon, radiusKm],
   );
-  const radius = formatDistance(radiusKm * 1000, units);
+  const radius = formatLength(radiusKm * 1000, units);
   const count = sightings.length === 1 ? '1 summit' : `${sightings.length || 'No'} summits`;
 
   const findOnMap = ({ summit: { x, y } }: Sighting): void => {

@@ -5,7 +5,7 @@ import { useSettings } from '@features/settings';
 import { ActionButton, Callout, commonStyles, FigureRow, Prompt } from '@shared/components';
 import { font } from '@shared/design';
 import { gridReference, toGrid, type GridPoint } from '@shared/geo';
-import { formatDuration, formatHeight } from '@shared/units';
+import { formatMinutes, formatHeight } from '@shared/units';
 import { useFix } from '../hooks/useFix';
 import { useLocationClock } from '../hooks/useLocationClock';
 import type { Fix } from '../types';
@@ -44,7 +44,7 @@ function Position({ fix, heightAt }: { fix: Fix } & Pick<PositionReadoutProps, '
         figures={[
           { label: 'Height', value: heightM === null ? 'Unknown' : formatHeight(heightM, units) },
           { label: 'Accuracy', value: `± ${formatHeight(fix.accM, units)}` },
-          { label: 'Age of fix', value: ageS < 60 ? `${ageS} s` : formatDuration(ageS / 60) },
+          { label: 'Age of fix', value: ageS < 60 ? `${ageS} s` : formatMinutes(ageS / 60) },
         ]}
       />
       {ageS >= OLD_AFTER_S && (

@@ -2,7 +2,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonStyles, FigureRow } from '@shared/components';
 import { palette, space } from '@shared/design';
-import { formatDistance, formatDuration, formatHeight, type Units } from '@shared/units';
+import { formatLength, formatMinutes, formatHeight, type Units } from '@shared/units';
 import { logbookStatistics } from '../rules/statistics';
 import { useLogbook } from '../store/logbook.store';
 import { MonthlyBars } from './MonthlyBars';
@@ -26,9 +26,9 @@ export const LogbookSummary = memo(function LogbookSummary({ today, units }: Log
           onColour
           figures={[
             { label: 'Walks', value: String(allTime.walks) },
-            { label: 'Distance', value: formatDistance(allTime.distanceM, units) },
+            { label: 'Distance', value: formatLength(allTime.distanceM, units) },
             { label: 'Ascent', value: formatHeight(allTime.ascentM, units) },
-            { label: 'Time', value: formatDuration(allTime.durationMin) },
+            { label: 'Time', value: formatMinutes(allTime.durationMin) },
           ]}
         />
         <View style={styles.rule} />
@@ -36,7 +36,7 @@ export const LogbookSummary = memo(function LogbookSummary({ today, units }: Log
           onColour
           figures={[
             { label: 'Walks this year', value: String(thisYear.walks) },
-            { label: 'Distance this year', value: formatDistance(thisYear.distanceM, units) },
+            { label: 'Distance this year', value: formatLength(thisYear.distanceM, units) },
             { label: 'Distinct summits', value: String(distinctSummits) },
           ]}
         />

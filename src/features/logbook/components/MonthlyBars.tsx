@@ -4,7 +4,7 @@ import { BarChart } from 'react-native-gifted-charts';
 import { Text } from 'react-native-paper';
 import { commonStyles } from '@shared/components';
 import { font, palette } from '@shared/design';
-import { formatDistance, UNIT_SCALES, type Units } from '@shared/units';
+import { formatLength, UNIT_SCALES, type Units } from '@shared/units';
 import type { MonthlyDistance } from '../rules/statistics';
 
 const AXIS_WIDTH = 36;
@@ -31,9 +31,7 @@ export const MonthlyBars = memo(function MonthlyBars({ months, units }: MonthlyB
     value: distanceM / scale.metres,
     label: name.slice(0, slot < 32 ? 1 : 3),
   }));
-  const spoken = months.map(
-    ({ name, distanceM }) => `${name}: ${formatDistance(distanceM, units)}`,
-  );
+  const spoken = months.map(({ name, distanceM }) => `${name}: ${formatLength(distanceM, units)}`);
   return (
     <View style={commonStyles.card}>
       <View>

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { commonStyles, Tag } from '@shared/components';
 import { palette, space } from '@shared/design';
-import { formatDistance, formatDuration, formatHeight, type Units } from '@shared/units';
+import { formatLength, formatMinutes, formatHeight, type Units } from '@shared/units';
 import { formatDay } from '../rules/calendarDay';
 import type { LogEntry } from '../types';
 
@@ -19,9 +19,9 @@ export const WalkCard = memo(function WalkCard({ entry, units, onPress }: WalkCa
   const summits = entry.summits.map(({ name }) => name).join(', ');
   const figures = (
     [
-      [distanceM, 'map-marker-distance', formatDistance(distanceM, units)],
+      [distanceM, 'map-marker-distance', formatLength(distanceM, units)],
       [ascentM, 'arrow-top-right', formatHeight(ascentM, units)],
-      [durationMin, 'clock-outline', formatDuration(durationMin)],
+      [durationMin, 'clock-outline', formatMinutes(durationMin)],
     ] as const
   ).filter(([value]) => value > 0);
   const spoken = [entry.title, day, ...figures.map(([, , text]) => text), summits, entry.notes];

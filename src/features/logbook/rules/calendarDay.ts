@@ -1,4 +1,6 @@
-import { format, parseISO, setHours } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { setHours } from 'date-fns/setHours';
 
 /** The day that an instant falls on, where the phone is now, as YYYY-MM-DD. */
 export const dayOf = (instant: Date): string => format(instant, 'yyyy-MM-dd');

@@ -1,6 +1,6 @@
-import { isMatch } from 'date-fns';
+import { isMatch } from 'date-fns/isMatch';
 import { z } from 'zod';
-import { formatDistance, formatDuration, UNIT_SCALES, type Units } from '@shared/units';
+import { formatLength, formatMinutes, UNIT_SCALES, type Units } from '@shared/units';
 import type { LogEntry } from '../types';
 import { readAscent, readDistance, readDuration, type Reading } from './typedFigures';
 
@@ -40,7 +40,7 @@ export function fieldsOf(entry: LogEntry, units: Units): EntryFields {
     notes,
     distance: shown(distanceM, distanceText(distanceM, units)),
     ascent: shown(ascentM, ascentText(ascentM, units)),
-    duration: shown(durationMin, formatDuration(durationMin)),
+    duration: shown(durationMin, formatMinutes(durationMin)),
   };
 }
 
@@ -85,7 +85,7 @@ export function entryFormSchema(opened: LogEntry, units: Units, today: () => str
     .transform(({ distance, ascent, duration, ...rest }, context): LogEntry => {
       const isEdited = distance !== opened.distanceM || duration !== opened.durationMin;
       if (isEdited && duration > 0 && distance / duration > MOST_METRES_A_MINUTE) {
-        const walk = `${formatDistance(distance, units)} in ${formatDuration(duration)}`;
+        const walk = `${formatLength(distance, units)} in ${formatMinutes(duration)}`;
         const message = `${walk} is too fast for a walk. Check both.`;
         context.addIssue({ code: 'custom', path: ['duration'], message });
       }

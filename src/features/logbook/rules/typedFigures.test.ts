@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatDuration } from '@shared/units';
+import { formatMinutes } from '@shared/units';
 import { readAscent, readDistance, readDuration } from './typedFigures';
 
 const MILE = 1609.344;
@@ -112,7 +112,7 @@ describe('a duration', () => {
 
   test('reads back as the app writes it', () => {
     for (let minutes = 0; minutes <= 6000; minutes++) {
-      expect(readDuration(formatDuration(minutes))).toEqual({ value: minutes });
+      expect(readDuration(formatMinutes(minutes))).toEqual({ value: minutes });
     }
   });
 });

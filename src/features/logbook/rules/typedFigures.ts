@@ -1,4 +1,4 @@
-import { formatDistance, formatHeight, UNIT_SCALES, type Units } from '@shared/units';
+import { formatLength, formatHeight, UNIT_SCALES, type Units } from '@shared/units';
 
 /** What was meant, in metres or minutes, or what to tell the walker. */
 export type Reading = { value: number } | { problem: string };
@@ -70,7 +70,7 @@ export function readDistance(typed: string, units: Units): Reading {
     return { problem: '“m” could mean miles or metres. Type mi or km.' };
   }
   if (reading.value <= MOST_DISTANCE_M) return reading;
-  const distance = formatDistance(reading.value, units);
+  const distance = formatLength(reading.value, units);
   return { problem: `${distance} is too far for one walk. Check the number.` };
 }
 

@@ -25,7 +25,7 @@ const EDGE_SLACK = 64;
 const FIT_PADDING = { x: 64, y: 32 };
 const LEAST_OPEN_HEIGHT = 120;
 
-export function clamp(value: number, [least, most]: readonly [number, number]): number {
+function clamp(value: number, [least, most]: readonly [number, number]): number {
   'worklet';
   return Math.min(Math.max(value, least), most);
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { centreOf } from '@shared/geo/bounds';
+import { centreOf } from '@shared/geo';
 import { hasRealFells, realRegion, sampleRegion } from '../../../../test/regions';
 import { confine } from './camera';
 import { planGround } from './ground';

@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import type { Region } from '@region';
 import { storedValue } from '@shared/database';
-import { isWithin, type GridPoint } from '@shared/geo';
-import { centreOf } from '@shared/geo/bounds';
+import { centreOf, isWithin, type GridPoint } from '@shared/geo';
 import type { Camera } from '../rules/camera';
 
 const stored = storedValue(

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { memo } from 'react';
 import { useLocationClock } from '@features/location';
 import { useSettings } from '@features/settings';
 import { ActionButton, ask, attempt, Callout } from '@shared/components';
 import { palette } from '@shared/design';
-import { formatDistance, formatDuration } from '@shared/units';
+import { formatLength, formatMinutes } from '@shared/units';
 import { ABANDON_AFTER_MS } from '../rules/session';
 import { discardWalk, figuresToLog } from '../services/unlogged.service';
 import { carryOn } from '../services/walk.service';
@@ -32,8 +33,8 @@ function UnloggedWalk({ record }: { record: WalkRecord }) {
     !isWalking && session.state === 'finished' && now - session.clockAt < ABANDON_AFTER_MS;
   const summary = [
     format(parseISO(date), 'EEE d MMM'),
-    formatDistance(session.odometer.trackedM, units),
-    formatDuration(session.activeMs / 60_000),
+    formatLength(session.odometer.trackedM, units),
+    formatMinutes(session.activeMs / 60_000),
   ].join(' · ');
 
   const log = async (): Promise<void> =>

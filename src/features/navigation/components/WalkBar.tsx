@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 import { useSettings } from '@features/settings';
 import { commonStyles, Glyph } from '@shared/components';
 import { palette, size, space } from '@shared/design';
-import { formatDistance } from '@shared/units';
+import { formatLength } from '@shared/units';
 import { useWalkNow } from '../hooks/useWalkNow';
 import { NO_FIX_MS } from '../services/alerts.service';
 import { useWalk } from '../store/walk.store';
@@ -20,8 +20,7 @@ function Bar({ walk }: { walk: Walk }) {
     !isPaused && session.silentMs >= NO_FIX_MS
       ? 'No GPS fix'
       : session.state === 'offRoute' && 'Off route';
-  const status =
-    trouble || (isPaused ? 'Paused' : `${formatDistance(left.remainingM, units)} left`);
+  const status = trouble || (isPaused ? 'Paused' : `${formatLength(left.remainingM, units)} left`);
   const color = trouble ? palette.ink : palette.onColour;
   return (
     <Pressable

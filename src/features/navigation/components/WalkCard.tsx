@@ -1,4 +1,5 @@
-import { format, isSameDay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
 import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -6,13 +7,7 @@ import { useSettings } from '@features/settings';
 import { ActionButton, commonStyles, FigureRow, ProgressTrack, Tag } from '@shared/components';
 import { palette, radius, shadow, size, space } from '@shared/design';
 import { toLatLon } from '@shared/geo';
-import {
-  formatDistance,
-  formatEstimate,
-  formatHeight,
-  formatRange,
-  type Units,
-} from '@shared/units';
+import { formatLength, formatEstimate, formatHeight, formatRange, type Units } from '@shared/units';
 import type { WalkNow } from '../hooks/useWalkNow';
 import { daylight } from '../rules/daylight';
 import { pauseWalk, resumeWalk } from '../services/walk.service';
@@ -58,7 +53,7 @@ export const WalkCard = memo(function WalkCard(props: WalkCardProps) {
         <FigureRow
           fontSize={22}
           figures={[
-            { label: 'Distance left', value: formatDistance(left.remainingM, units) },
+            { label: 'Distance left', value: formatLength(left.remainingM, units) },
             { label: 'Ascent left', value: formatHeight(left.remainingAscentM, units) },
             { label: 'Walking left', value: formatEstimate(left.next ? left.remainingMinutes : 0) },
           ]}

@@ -9,7 +9,7 @@ import {
 import { useSettings } from '@features/settings';
 import { ActionButton, Callout, GlyphButton } from '@shared/components';
 import { palette, radius, size } from '@shared/design';
-import { formatDuration } from '@shared/units';
+import { formatMinutes } from '@shared/units';
 import { isHeadingBack } from '../rules/progress';
 import { isTracking, type Session } from '../rules/session';
 import { wayBack } from '../rules/wayBack';
@@ -18,7 +18,7 @@ import { reverseWalk } from '../services/walk.service';
 import { useWalk } from '../store/walk.store';
 
 function noFixMessage({ position, silentMs }: Session): string {
-  const age = formatDuration(Math.floor(silentMs / 60_000));
+  const age = formatMinutes(Math.floor(silentMs / 60_000));
   const fact = position.fix
     ? `The last good fix was ${age} ago.`
     : `There has been none for ${age}.`;

@@ -56,7 +56,7 @@ export async function install(edition) {
   network.requests = [];
 }
 
-export const chunkOf = (request) => Number(/chunk\/(\d+)/.exec(request.path)?.[1] ?? NaN);
+const chunkOf = (request) => Number(/chunk\/(\d+)/.exec(request.path)?.[1] ?? NaN);
 
 export const chunksRequested = () => network.requests.map(chunkOf).filter(Number.isInteger);
 

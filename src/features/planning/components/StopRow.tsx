@@ -6,7 +6,7 @@ import { useSettings } from '@features/settings';
 import type { Region } from '@region';
 import { ActionButton, commonStyles, Glyph, GlyphButton } from '@shared/components';
 import { font, palette, radius, size } from '@shared/design';
-import { formatDistance, formatEstimate, formatHeight } from '@shared/units';
+import { formatLength, formatEstimate, formatHeight } from '@shared/units';
 import type { Leg, Waypoint } from '@walking';
 import { dropStop, shiftStop } from '../services/planEdits.service';
 
@@ -34,7 +34,7 @@ export const StopRow = memo(function StopRow({
   const { label } = waypoint;
   const { units, paceFactor } = useSettings();
   const figures = leg && [
-    formatDistance(leg.totals.distanceM, units),
+    formatLength(leg.totals.distanceM, units),
     `${formatHeight(leg.totals.ascentM, units)} up`,
     `${formatHeight(leg.totals.descentM, units)} down`,
     formatEstimate(leg.totals.minutes * paceFactor),

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useSettings } from '@features/settings';
 import { FigureRow } from '@shared/components';
-import { formatDistance, formatEstimate, formatHeight } from '@shared/units';
+import { formatLength, formatEstimate, formatHeight } from '@shared/units';
 import type { Totals } from '@walking';
 
 /** A route's four figures, in the walker's units and at their pace. */
@@ -11,7 +11,7 @@ export const RouteTotals = memo(function RouteTotals({ totals }: { totals: Total
     <FigureRow
       fontSize={17}
       figures={[
-        { label: 'Distance', value: formatDistance(totals.distanceM, units) },
+        { label: 'Distance', value: formatLength(totals.distanceM, units) },
         { label: 'Ascent', value: formatHeight(totals.ascentM, units) },
         { label: 'Descent', value: formatHeight(totals.descentM, units) },
         { label: 'Walking time', value: formatEstimate(totals.minutes * paceFactor) },
