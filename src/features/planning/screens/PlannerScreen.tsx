@@ -74,7 +74,12 @@ function Planner({ region, navigation, route }: TabProps<'Planner'> & { region: 
           onLongPress={(point) => void tryEdit(() => appendNearest(region, point))}
           onMarkerPress={(id) => void tryEdit(() => appendMarked(region, id))}
           onSummitPress={({ id }) => void tryEdit(() => appendRecommended(region, id))}
-          onStartPress={(start) => void editAndShow(() => appendPlace(region, start))}
+          // Once there is a route, the pins' counts would be mistaken for its numbers.
+          onStartPress={
+            plan.legs.length > 0
+              ? undefined
+              : (start) => void editAndShow(() => appendPlace(region, start))
+          }
         />
       </View>
       <View style={[styles.over, styles.toolbar, { top: toolbarTop }, isWide && styles.side]}>
