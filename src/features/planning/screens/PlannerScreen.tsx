@@ -18,9 +18,9 @@ import { usePlanOverlays } from '../hooks/usePlanOverlays';
 import { planBounds } from '../rules/planBounds';
 import { suggestWaypoints } from '../rules/suggestions';
 import {
+  answerRequest,
   appendMarked,
   appendNearest,
-  appendPlace,
   appendRecommended,
   tryEdit,
 } from '../services/planEdits.service';
@@ -78,7 +78,7 @@ function Planner({ region, navigation, route }: TabProps<'Planner'> & { region: 
           onStartPress={
             plan.legs.length > 0
               ? undefined
-              : (start) => void editAndShow(() => appendPlace(region, start))
+              : ({ id }) => void editAndShow(() => answerRequest(region, { startId: id }))
           }
         />
       </View>
