@@ -111,10 +111,10 @@ test('a long-press on a scramble asks first, and the route then names it', async
 
 test('a leg that goes round a scramble says so, and one tap takes it', async () => {
   await longPress(TARN, PIKE);
-  expect(screen.getByText('Goes round a scramble: Phantom Edge')).toBeTruthy();
+  expect(screen.getByText('Part of the route goes round a scramble: Phantom Edge')).toBeTruthy();
   await tap(/^Take it to/);
   expect(stops()[1]).toBe('Phantom Edge');
-  expect(screen.queryByText(/^Goes round/)).toBeNull();
+  expect(screen.queryByText(/goes round/)).toBeNull();
 });
 
 test('an unreachable leg is flagged and blocks saving until it is undone', async () => {

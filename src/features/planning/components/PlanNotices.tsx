@@ -32,7 +32,12 @@ export const ScrambleOffers = memo(function ScrambleOffers({ plan }: { plan: Pla
     return offer ? { ...offer, index } : [];
   });
   return [...new Set(offers.map(({ scramble }) => scramble))].map(({ name, reason }) => (
-    <Callout key={name} tone="info" title={`Goes round a scramble: ${name}`} message={reason}>
+    <Callout
+      key={name}
+      tone="info"
+      title={`Part of the route goes round a scramble: ${name}`}
+      message={reason}
+    >
       {offers
         .filter(({ scramble }) => scramble.name === name)
         .map(({ index, waypoint }) => (
