@@ -1,13 +1,9 @@
 import assert from 'node:assert/strict';
 import { readFileSync, rmSync } from 'node:fs';
 import { test } from 'node:test';
-import { Sections } from '@region';
-import { packSections } from '@region/write';
-import { publishPackage } from '../builder/publish';
-import { scratchFolder } from '../test/packageVersions';
+import { publishAltered } from '../test/packageVersions';
 import { SAMPLE_FOLDER, sampleRegion } from '../test/regions';
 import { toyNetwork, toyPoint } from '../test/toyRegion';
-import { readPackageBytes } from '../tools/packageFolder';
 import { openPreview } from '../tools/preview';
 import {
   addPlace,
@@ -65,10 +61,8 @@ test('acceptance 3: one leg of 5.0 km with 600 m of ascent shows 2 h 0 min', asy
     ],
     (x) => x * 0.12,
   );
-  const { parts } = new Sections(readPackageBytes(SAMPLE_FOLDER));
-  const folder = scratchFolder();
+  const folder = publishAltered(slope);
   t.after(() => rmSync(folder, { recursive: true }));
-  publishPackage(folder, packSections({ ...Object.fromEntries(parts), ...slope }), {});
 
   const { page, map } = await openOffline(t, {}, folder);
   await openTab(page, 'Planner');

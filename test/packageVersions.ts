@@ -1,7 +1,8 @@
 import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { CHUNK_BYTES } from '@region';
+import { CHUNK_BYTES, Sections } from '@region';
+import { packSections } from '@region/write';
 import { publishPackage } from '../builder/publish';
 import { readPackageBytes } from '../tools/packageFolder';
 import { SAMPLE_FOLDER } from './regions';
@@ -26,4 +27,12 @@ export function publishEdition(folder: string, edition: number, chunks: number) 
   bytes.set(sample);
   bytes.writeUInt32LE(bytes.length, SIZE_WORD);
   return { bytes, manifest: publishPackage(folder, bytes, {}) };
+}
+
+/** Publishes the sample valley with some of its sections replaced, in a folder of its own. */
+export function publishAltered(sections) {
+  const { parts } = new Sections(readPackageBytes(SAMPLE_FOLDER));
+  const folder = scratchFolder();
+  publishPackage(folder, packSections({ ...Object.fromEntries(parts), ...sections }), {});
+  return folder;
 }

@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { shareAsync } from 'expo-sharing';
@@ -6,8 +7,10 @@ import { FellMap } from '@features/map';
 import { changeSettings } from '@features/settings';
 import { database } from '@shared/database';
 import { beforeEachStatement } from '../../../test/expoSqlite';
+import { publishAltered } from '../../../test/packageVersions';
 import { installPackage } from '../../../test/phone/installPackage';
 import { launchApp, openTab, tap } from '../../../test/phone/screens';
+import { toyNetwork, toyPoint } from '../../../test/toyRegion';
 import { finishDraft, usePlanner } from './store/planner.store';
 
 jest.mock('expo-haptics', () => ({
@@ -236,16 +239,30 @@ test('opening a route asks before it replaces an unsaved plan', async () => {
   expect(stops()).toHaveLength(3);
 });
 
-test('a route whose segments have gone needs replanning, which takes one tap', async () => {
+test('after an update takes its path away, a route needs replanning, which takes one tap', async () => {
   await longPress(CAR_PARK, TARN);
-  await saveAs('Old');
-  const [saved] = await database.all('SELECT legs, waypoints FROM routes');
-  await database.run(`UPDATE routes SET checked_version = 'older', legs = '[["gone"]]'`);
-  screen.unmount();
-  await launch();
-  await openTab('Routes');
-  expect(await screen.findByText('Needs replanning')).toBeTruthy();
-  await tap('Replan Old');
-  expect(screen.getByRole('button', { name: 'Navigate Old' })).toBeTruthy();
-  expect(await database.all('SELECT legs, waypoints FROM routes')).toEqual([saved]);
+  await saveAs('Moved');
+  await openTab('Planner');
+  await longPress(TARN, PIKE);
+  await saveAs('Lost');
+  const stored = () => database.all('SELECT waypoints FROM routes ORDER BY name');
+  const before = await stored();
+
+  // The new network is one straight path, which passes near the car park and the tarn.
+  const origin = toyPoint(0, 0);
+  const through = [CAR_PARK, TARN].map(({ x, y }) => [x - origin.x + 40, y - origin.y]);
+  const update = publishAltered(toyNetwork([{ through }]));
+  await act(() => installPackage(update));
+  rmSync(update, { recursive: true });
+  await waitFor(() => expect(screen.getAllByText('Needs replanning')).toHaveLength(2));
+  expect(await stored()).toEqual(before);
+
+  await tap('Replan Moved');
+  expect(screen.getByRole('button', { name: 'Navigate Moved' })).toBeTruthy();
+  await tap('Replan Lost');
+  expect(screen.getByText(/^No mapped path joins/)).toBeTruthy();
+  expect((await stored())[0]).toEqual(before[0]);
+
+  await act(() => installPackage());
+  expect(await screen.findByRole('button', { name: 'Navigate Lost' })).toBeTruthy();
 });
