@@ -2,6 +2,7 @@ import type { Network, Places } from '@region';
 import { gridReference } from '@shared/geo';
 import type { Finding } from './network/screen';
 import type { Sources } from './types';
+import { walkableFrom } from './places/walkNodes';
 
 interface Build {
   sources: Sources;
@@ -13,13 +14,10 @@ interface Build {
 
 /** The nodes that can be reached from a starting point without a scramble. */
 function walkableNodes(network: Network, { startPoints }: Places): Set<number> {
-  const reached = new Set(startPoints.flatMap(({ nodeId }) => network.findNode(nodeId) ?? []));
-  for (const node of reached) {
-    for (const stride of network.stridesFrom(node)) {
-      if (network.scrambleNumber(stride) === 0) reached.add(network.strideEnd(stride));
-    }
-  }
-  return reached;
+  return walkableFrom(
+    network,
+    startPoints.flatMap(({ nodeId }) => network.findNode(nodeId) ?? []),
+  );
 }
 
 function describeFinding({ concern, points, grade, pathName, ruling, decided }: Finding) {

@@ -1,13 +1,5 @@
 import { clipPolygon } from 'lineclip';
-import type { GridBounds, GridLine, GridPoint } from '@shared/geo';
-import { reversed } from '../network/lines';
-
-export function pointsOf(line: GridLine): GridPoint[] {
-  return Array.from({ length: line.length / 2 }, (_, i) => ({
-    x: line[2 * i],
-    y: line[2 * i + 1],
-  }));
-}
+import { pointsOf, reversedLine, type GridBounds, type GridLine } from '@shared/geo';
 
 /** In square metres, and positive for a ring that runs anticlockwise. */
 export function signedArea(ring: GridLine): number {
@@ -68,9 +60,9 @@ export function chained(lines: readonly GridLine[]): GridLine[] {
     for (;;) {
       const next = meeting.get(tail(chain))?.find((line) => unused.delete(line));
       if (!next) return chain;
-      const onward = head(next) === tail(chain) ? next : reversed(next);
+      const onward = head(next) === tail(chain) ? next : reversedLine(next);
       for (let i = 2; i < onward.length; i++) chain.push(onward[i]);
     }
   };
-  return lines.flatMap((line) => (unused.delete(line) ? [grown(reversed(grown(line)))] : []));
+  return lines.flatMap((line) => (unused.delete(line) ? [grown(reversedLine(grown(line)))] : []));
 }

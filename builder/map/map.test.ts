@@ -6,10 +6,11 @@ import { openTiles } from '@region/tiles/tiles';
 import { packSections } from '@region/write';
 import { planGround } from '@features/map/rules/ground';
 import { sheetFor } from '@features/map/rules/sheet';
+import { pointsOf } from '@shared/geo';
 import { runsOf } from '../../test/tilePaths';
 import type { MapInput } from '../types';
 import { buildMap } from '.';
-import { chained, pointsOf } from './geometry';
+import { chained } from './geometry';
 
 // A 6 km square. A cone 400 m high stands at 3000, 3000, and the sea lies west of 500.
 const [WEST, SOUTH, SIDE] = [300_000, 500_000, 6000];

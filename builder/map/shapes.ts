@@ -1,9 +1,17 @@
 import { CRAG_FACE_M, LEVELS, OVERHANG_UNITS, TILE_UNITS, type Layer } from '@region';
 import type { HeightGrid, LevelWriter } from '@region/write';
-import { centreOf, lineBounds, lineLength, type GridBounds, type GridLine } from '@shared/geo';
+import {
+  centreOf,
+  lineBounds,
+  lineLength,
+  pointsOf,
+  reversedLine,
+  type GridBounds,
+  type GridLine,
+} from '@shared/geo';
 import { gridHeight } from '../network/ground';
-import { reversed, simplified } from '../network/lines';
-import { clipRing, hatching, offsetRight, pointsOf, signedArea } from './geometry';
+import { simplified } from '../network/lines';
+import { clipRing, hatching, offsetRight, signedArea } from './geometry';
 
 // All in a level's units, of which about three to seven make a pixel.
 const TOLERANCE = 1.4;
@@ -74,7 +82,7 @@ export function addArea(writer: LevelWriter, layer: Layer, rings: readonly GridL
   rings.forEach((ring, i) => {
     const area = signedArea(ring);
     if (Math.abs(area) < smallestM2) return;
-    const outline = simplified(area > 0 === (i === 0) ? ring : reversed(ring), toleranceM);
+    const outline = simplified(area > 0 === (i === 0) ? ring : reversedLine(ring), toleranceM);
     addPieces(writer, layer, outline);
   });
 }

@@ -1,5 +1,5 @@
-import { lineLength, type GridLine } from '@shared/geo';
-import { reversed, vertex } from './lines';
+import { lineLength, reversedLine, type GridLine } from '@shared/geo';
+import { vertex } from './lines';
 
 // Lines make a graph by their ends alone: two lines meet where their ends have the same key.
 
@@ -77,7 +77,7 @@ export interface Heading<T> {
 }
 
 export const headingLine = ({ edge, backwards }: Heading<Edge>): GridLine =>
-  backwards ? reversed(edge.line) : edge.line;
+  backwards ? reversedLine(edge.line) : edge.line;
 
 export const runLine = (run: readonly Heading<Edge>[]): number[] =>
   run.flatMap((heading, i) => headingLine(heading).slice(i === 0 ? 0 : 2));

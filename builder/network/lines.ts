@@ -1,18 +1,21 @@
 import Flatbush from 'flatbush';
 import simplify from 'simplify-js';
-import { lineLength, type GridLine, type GridPoint } from '@shared/geo';
+import {
+  lineLength,
+  lineThrough,
+  nearestShare,
+  pointsOf,
+  type GridLine,
+  type GridPoint,
+} from '@shared/geo';
 
 /** Rounds to the decimetre, which is all that the package keeps of a position. */
 export const rounded = (metres: number): number => Math.round(metres * 10) / 10;
 
 export const vertex = (line: GridLine, i: number): GridPoint => ({ x: line[i], y: line[i + 1] });
 
-export const reversed = (line: GridLine): number[] =>
-  line.map((_, i) => line[line.length - 2 - i + 2 * (i % 2)]);
-
 export function simplified(line: GridLine, toleranceM: number): GridLine {
-  const points = Array.from({ length: line.length / 2 }, (_, i) => vertex(line, i * 2));
-  return simplify(points, toleranceM, true).flatMap(({ x, y }) => [x, y]);
+  return lineThrough(simplify(pointsOf(line), toleranceM, true));
 }
 
 /** Cuts a line at distances from its start, given in rising order. No piece is of zero length. */
@@ -92,8 +95,7 @@ export class LineIndex<T extends { line: GridLine }> {
       .map((step) => {
         const { item, a, b, startM } = this.steps[step];
         const [dx, dy] = [b.x - a.x, b.y - a.y];
-        const projected = ((x - a.x) * dx + (y - a.y) * dy) / (dx * dx + dy * dy) || 0;
-        const share = Math.min(Math.max(projected, 0), 1);
+        const share = nearestShare({ x, y }, a, dx, dy);
         const offsetM = Math.hypot(a.x + dx * share - x, a.y + dy * share - y);
         return { item, offsetM, alongM: startM + Math.hypot(dx, dy) * share };
       })

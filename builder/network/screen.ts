@@ -1,5 +1,5 @@
 import type { HeightGrid } from '@region/write';
-import { compassPoint, gridDistance, lineLength, type GridPoint } from '@shared/geo';
+import { compassPoint, gridDistance, lineLength, lineThrough, type GridPoint } from '@shared/geo';
 import { plainName } from '../sources/hills';
 import type { Hill, Sources } from '../types';
 import { isGradedRough, isGradedScramble, isOffTheGround, wayKind } from './access';
@@ -87,7 +87,7 @@ function cautiousRuling(concern: Concern, samples: Sample[], hills: readonly Hil
     name: name ? `The ${kind} part of ${name}` : `The ${kind} path ${place}`,
     reason: REASONS[concern],
     use: concern === 'tidal' ? 'leftOut' : 'scramble',
-    line: samples.flatMap(({ x, y }) => [x, y]),
+    line: lineThrough(samples),
     radiusM: UNDECIDED_RADIUS_M,
   };
 }

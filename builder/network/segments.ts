@@ -1,8 +1,8 @@
 import { MAX_SEGMENT_M, type Scramble } from '@region';
-import { lineLength, type GridLine } from '@shared/geo';
+import { lineLength, reversedLine, type GridLine } from '@shared/geo';
 import { isOffTheGround } from './access';
 import { endKeys, joinRuns, runLine } from './graph';
-import { cutLine, evenSteps, reversed, simplified } from './lines';
+import { cutLine, evenSteps, simplified } from './lines';
 import type { Stretch } from './types';
 
 /** Leaves room for a cut's rounding to the decimetre. */
@@ -24,7 +24,7 @@ export interface FlatSegment {
 
 function cutEvenly(way: FlatSegment): FlatSegment[] {
   const [start, end] = endKeys(way);
-  const line = simplified(start > end ? reversed(way.line) : way.line, LEAST_BEND_M);
+  const line = simplified(start > end ? reversedLine(way.line) : way.line, LEAST_BEND_M);
   // A walker chooses a scramble by a node inside it, and a ring needs nodes to be followed.
   const fewest = start === end ? 3 : way.scramble ? 2 : 1;
   const stepsM = evenSteps(line, Math.min(LONGEST_CUT_M, lineLength(line) / fewest + 1e-6));

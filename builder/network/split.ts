@@ -1,7 +1,7 @@
-import type { GridPoint } from '@shared/geo';
+import { reversedLine, type GridPoint } from '@shared/geo';
 import type { SourceLine } from '../types';
 import { appendTo, endKeys, keyAt } from './graph';
-import { cutLine, LineIndex, pointsAlong, reversed, rounded } from './lines';
+import { cutLine, LineIndex, pointsAlong, rounded } from './lines';
 import type { Stretch } from './types';
 
 /** Cuts ways wherever they share a vertex. The result does not depend on the source's order. */
@@ -18,7 +18,7 @@ export function splitAtJunctions(ways: readonly SourceLine[]): Stretch[] {
     for (let start = 0, i = 2; i < whole.length; i += 2) {
       if (i < whole.length - 2 && uses.get(keyAt(whole, i)) === 1) continue;
       const piece = whole.slice(start, i + 2);
-      const line = keyAt(whole, start) > keyAt(whole, i) ? reversed(piece) : piece;
+      const line = keyAt(whole, start) > keyAt(whole, i) ? reversedLine(piece) : piece;
       stretches.push({ tags: ways[way].tags, line, keys: [...endKeys({ line }), keyAt(line, 2)] });
       start = i;
     }

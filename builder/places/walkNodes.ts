@@ -12,19 +12,15 @@ export interface Ground {
   nearestWalk: NearestWalk;
 }
 
-/** Every node that can be walked to from `first` without a scramble. Marks each as seen. */
-function walkableFrom(network: Network, first: number, seen: Uint8Array): number[] {
-  const nodes = [first];
-  seen[first] = 1;
-  for (const node of nodes) {
+/** Every node that can be walked to from any of `firsts` without a scramble. */
+export function walkableFrom(network: Network, firsts: readonly number[]): Set<number> {
+  const reached = new Set(firsts);
+  for (const node of reached) {
     for (const stride of network.stridesFrom(node)) {
-      const next = network.strideEnd(stride);
-      if (seen[next] || network.scrambleNumber(stride) > 0) continue;
-      seen[next] = 1;
-      nodes.push(next);
+      if (network.scrambleNumber(stride) === 0) reached.add(network.strideEnd(stride));
     }
   }
-  return nodes;
+  return reached;
 }
 
 /**
@@ -33,13 +29,13 @@ function walkableFrom(network: Network, first: number, seen: Uint8Array): number
  */
 export function mainWalkFinder(network: Network): NearestWalk {
   const seen = new Uint8Array(network.header.nodes);
-  let largest: number[] = [];
+  let main = new Set<number>();
   for (let node = 0; node < seen.length; node++) {
     if (seen[node]) continue;
-    const part = walkableFrom(network, node, seen);
-    if (part.length > largest.length) largest = part;
+    const part = walkableFrom(network, [node]);
+    for (const reached of part) seen[reached] = 1;
+    if (part.size > main.size) main = part;
   }
-  const main = new Set(largest);
   return (point, withinM) => network.nearestNode(point, withinM, (node) => main.has(node));
 }
 

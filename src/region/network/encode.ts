@@ -1,4 +1,5 @@
 import KDBush from 'kdbush';
+import { reversedLine } from '@shared/geo';
 import { jsonSection, type SectionMap } from '../container';
 import {
   decimetres,
@@ -11,10 +12,6 @@ import {
 import { LANDMARK_COUNT, measureLandmarks } from './landmarks';
 import { INNER_SAMPLES, MAX_SEGMENT_M, SAMPLE_SPACING_M, type NetworkHeader } from './layout';
 import { draftStrideEnd, joinLinks, type DraftLink } from './links';
-
-function reversedLine(line: number[]): number[] {
-  return line.map((_, i) => line[line.length - 2 - (i - (i % 2)) + (i % 2)]);
-}
 
 /** FNV-1a over the line, read from its south-western end so that direction does not matter. */
 function hashLine(line: number[]): number {

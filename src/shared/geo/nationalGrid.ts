@@ -1,4 +1,5 @@
 import proj4 from 'proj4';
+import { pointsOf } from './plane';
 import type { GridLine, GridPoint, LatLon } from './types';
 
 // Ordnance Survey's seven-parameter transformation, good to about 3 m.
@@ -19,9 +20,7 @@ export function toLatLon({ x, y }: GridPoint): LatLon {
 }
 
 export function lineInDegrees(line: GridLine): LatLon[] {
-  return Array.from({ length: line.length / 2 }, (_, i) =>
-    toLatLon({ x: line[i * 2], y: line[i * 2 + 1] }),
-  );
+  return pointsOf(line).map(toLatLon);
 }
 
 const SQUARE_LETTERS = 'ABCDEFGHJKLMNOPQRSTUVWXYZ';

@@ -11,3 +11,24 @@ export function lineLength(line: GridLine): number {
   }
   return length;
 }
+
+export function pointsOf(line: GridLine): GridPoint[] {
+  return Array.from({ length: line.length / 2 }, (_, i) => ({
+    x: line[2 * i],
+    y: line[2 * i + 1],
+  }));
+}
+
+export function lineThrough(points: readonly GridPoint[]): number[] {
+  return points.flatMap(({ x, y }) => [x, y]);
+}
+
+export function reversedLine(line: GridLine): number[] {
+  return line.map((_, i) => line[line.length - 2 - i + 2 * (i % 2)]);
+}
+
+/** How far along the step from `a` by `dx`, `dy` the nearest place to `point` is, from 0 to 1. */
+export function nearestShare(point: GridPoint, a: GridPoint, dx: number, dy: number): number {
+  const share = ((point.x - a.x) * dx + (point.y - a.y) * dy) / (dx * dx + dy * dy);
+  return Math.min(1, Math.max(0, share || 0));
+}

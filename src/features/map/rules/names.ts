@@ -1,7 +1,7 @@
 import type { Locality, Places, Summit } from '@region';
 import type { GridPoint } from '@shared/geo';
+import { oncePer } from '@shared/oncePer';
 import type { LetteringName } from './lettering';
-import { oncePer } from './oncePer';
 
 export interface PlaceName extends GridPoint {
   text: string;

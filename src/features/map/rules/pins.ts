@@ -1,8 +1,8 @@
 import Supercluster from 'supercluster';
 import type { StartPoint } from '@region';
 import { isWithin, type GridPoint } from '@shared/geo';
+import { oncePer } from '@shared/oncePer';
 import type { MapMarker } from '../types';
-import { oncePer } from './oncePer';
 import { toPixel, type Sheet } from './sheet';
 
 /** Something to tap. `x` and `y` are in the frame's pixels, and `size` is the width of its disc. */

@@ -1,6 +1,6 @@
 import type { Locality, Places, StartPoint, Summit } from '@region';
 import { nameSearch } from '@shared/search';
-import { oncePer } from './oncePer';
+import { oncePer } from '@shared/oncePer';
 
 export type Found =
   | { kind: 'start'; place: StartPoint }

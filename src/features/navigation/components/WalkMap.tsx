@@ -7,8 +7,8 @@ import {
   type MapMarker,
 } from '@features/map';
 import type { Region } from '@region';
-import { lineBounds } from '@shared/geo';
-import { flatten, walkedLines } from '../rules/track';
+import { lineBounds, lineThrough } from '@shared/geo';
+import { walkedLines } from '../rules/track';
 import { isFarStart } from '../rules/wayBack';
 import type { Walk } from '../types';
 
@@ -48,14 +48,15 @@ export const WalkMap = memo(function WalkMap({ region, walk, covered }: WalkMapP
     [track, trackLength],
   );
   const routeLines = useMemo((): MapLine[] => {
-    const done: MapLine = { look: 'done', line: flatten(route.pointsBetween(0, doneM)) };
-    const ahead = flatten(route.pointsBetween(doneM, route.lengthM));
+    const done: MapLine = { look: 'done', line: lineThrough(route.pointsBetween(0, doneM)) };
+    const ahead = lineThrough(route.pointsBetween(doneM, route.lengthM));
     const left: MapLine = { look: 'route', line: ahead };
     // Where a path is used both ways, what is still to walk is on top.
     return [done, left];
   }, [route, doneM]);
   const lines = useMemo((): MapLine[] => {
-    const straight: MapLine[] = from && to ? [{ look: 'straight', line: flatten([from, to]) }] : [];
+    const straight: MapLine[] =
+      from && to ? [{ look: 'straight', line: lineThrough([from, to]) }] : [];
     return [...trackLines, ...routeLines, ...straight];
   }, [trackLines, routeLines, from, to]);
   const markers = useMemo(

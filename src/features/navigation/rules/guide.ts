@@ -1,5 +1,5 @@
 import Flatbush from 'flatbush';
-import { lineLength, type GridPoint } from '@shared/geo';
+import { lineLength, nearestShare, reversedLine, type GridPoint } from '@shared/geo';
 import { NO_TOTALS, profileTotals, type Course, type Totals } from '@walking';
 
 /** A place where the route comes closest to a point. A route that doubles back has several. */
@@ -30,16 +30,10 @@ function shareOfStep(rising: readonly number[], index: number, value: number): n
 
 const mix = (from: number, to: number, share: number): number => from + (to - from) * share;
 
-/** How far along the step from `a` by `dx`, `dy` the nearest place to `point` is, from 0 to 1. */
-export function nearestShare(point: GridPoint, a: GridPoint, dx: number, dy: number): number {
-  const share = ((point.x - a.x) * dx + (point.y - a.y) * dy) / (dx * dx + dy * dy);
-  return Math.min(1, Math.max(0, share || 0));
-}
-
 function reversed({ line, profile, stops, scrambles }: Course): Course {
   const lengthM = profile.alongM[profile.alongM.length - 1];
   return {
-    line: line.map((_, i) => line[line.length - 2 - i + 2 * (i % 2)]),
+    line: reversedLine(line),
     profile: {
       alongM: profile.alongM.map((alongM) => lengthM - alongM).reverse(),
       heightM: [...profile.heightM].reverse(),

@@ -1,15 +1,18 @@
 import type { Summit, Terrain } from '@region';
-import { isWithin, lineBounds, type GridLine, type GridPoint } from '@shared/geo';
-import { nearestShare } from './guide';
+import {
+  isWithin,
+  lineBounds,
+  lineThrough,
+  nearestShare,
+  type GridLine,
+  type GridPoint,
+} from '@shared/geo';
 import type { TrackPoint } from './odometer';
 
 /** Smaller ups and downs come from the fixes wandering across a slope. */
 const LEAST_CLIMB_M = 5;
 /** Allows for the fix, for the smoothing, and for a cairn that is not quite on the top. */
 const SUMMIT_M = 60;
-
-export const flatten = (points: readonly GridPoint[]): GridLine =>
-  points.flatMap(({ x, y }) => [x, y]);
 
 /** The stretches of the track whose steps pass a test, each with the point that it starts from. */
 function stretches(track: readonly TrackPoint[], test: (to: TrackPoint) => boolean): GridPoint[][] {
@@ -24,7 +27,7 @@ function stretches(track: readonly TrackPoint[], test: (to: TrackPoint) => boole
 
 /** Where the walker was seen to go. A gap is left open: a straight line could cross a crag. */
 export const walkedLines = (track: readonly TrackPoint[]): GridLine[] =>
-  stretches(track, ({ isSeen }) => isSeen).map(flatten);
+  stretches(track, ({ isSeen }) => isSeen).map(lineThrough);
 
 export function offRouteAscent(track: readonly TrackPoint[], terrain: Terrain): number {
   let ascentM = 0;
@@ -49,7 +52,7 @@ function passesOver(summit: GridPoint, from: GridPoint, to: GridPoint): boolean 
 /** The summits that the walker was seen at, in the order reached, whatever the route planned. */
 export function summitsReached(track: readonly TrackPoint[], summits: readonly Summit[]): string[] {
   const around = (points: readonly GridPoint[], among: readonly Summit[]): Summit[] => {
-    const { minX, minY, maxX, maxY } = lineBounds(flatten(points));
+    const { minX, minY, maxX, maxY } = lineBounds(lineThrough(points));
     const box = {
       minX: minX - SUMMIT_M,
       minY: minY - SUMMIT_M,

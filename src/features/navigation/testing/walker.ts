@@ -1,4 +1,4 @@
-import { lineLength, toLatLon, type GridPoint } from '@shared/geo';
+import { lineLength, lineThrough, toLatLon, type GridPoint } from '@shared/geo';
 import type { Course } from '@walking';
 import { seededRandom } from '../../../../bench/measure';
 import type { Fix } from '../../location/types';
@@ -32,7 +32,7 @@ function between(spots: Spot[], stepM: number): Spot[] {
 
 export function courseThrough(spots: Spot[], heightAt: (spot: Spot) => number = () => 100): Course {
   const samples = between(spots, 25);
-  const line = samples.map(at).flatMap(({ x, y }) => [x, y]);
+  const line = lineThrough(samples.map(at));
   let soFarM = 0;
   const alongM = samples.map((_, i) => (soFarM += lineLength(line.slice(i * 2 - 2, i * 2 + 2))));
   const stops = [

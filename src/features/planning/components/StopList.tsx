@@ -2,19 +2,14 @@ import { memo, useMemo, useState } from 'react';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { oncePer } from '@shared/oncePer';
 import type { Plan, Waypoint } from '@walking';
 import { shiftStop } from '../services/planEdits.service';
 import { StopRow } from './StopRow';
 
 // A loop visits one node twice, so a row is known by its waypoint object, not by its node.
-const rowKeys = new WeakMap<Waypoint, string>();
 let rowCount = 0;
-
-function rowKey(waypoint: Waypoint): string {
-  const key = rowKeys.get(waypoint) ?? `stop-${++rowCount}`;
-  rowKeys.set(waypoint, key);
-  return key;
-}
+const rowKey = oncePer<Waypoint, string>(() => `stop-${++rowCount}`);
 
 interface StopListProps {
   plan: Plan;

@@ -1,4 +1,4 @@
-import { lineBounds, toGrid, type GridBounds } from '@shared/geo';
+import { lineBounds, lineThrough, toGrid, type GridBounds } from '@shared/geo';
 import type { Plan } from '@walking';
 
 // A lone start shows the fells around it, and a route a little ground beyond its line.
@@ -9,7 +9,7 @@ const AROUND_ROUTE_M = 300;
 export function planBounds(plan: Plan): GridBounds | undefined {
   if (plan.waypoints.length === 0) return undefined;
   const { minX, minY, maxX, maxY } = lineBounds([
-    ...plan.waypoints.map(toGrid).flatMap(({ x, y }) => [x, y]),
+    ...lineThrough(plan.waypoints.map(toGrid)),
     ...plan.legs.flatMap((leg) => leg?.line ?? []),
   ]);
   const margin = plan.legs.length > 0 ? AROUND_ROUTE_M : AROUND_START_M;

@@ -1,4 +1,5 @@
 import type { Region, Summit } from '@region';
+import { oncePer } from '@shared/oncePer';
 import type { Plan } from '@walking';
 
 export interface SummitOnRoute {
@@ -7,20 +8,15 @@ export interface SummitOnRoute {
   alongM: number;
 }
 
-const indexes = new WeakMap<Region, Map<number | null, Summit>>();
-
-function summitsByNode(region: Region): Map<number | null, Summit> {
-  const index =
-    indexes.get(region) ??
+const summitsByNode = oncePer(
+  ({ summits, network }: Region): Map<number | null, Summit> =>
     new Map(
       // Where two tops share a node, the more prominent comes last and wins.
-      [...region.summits]
+      [...summits]
         .sort((a, b) => a.dropM - b.dropM)
-        .map((summit) => [summit.nodeId ? region.network.findNode(summit.nodeId) : null, summit]),
-    );
-  indexes.set(region, index);
-  return index;
-}
+        .map((summit) => [summit.nodeId ? network.findNode(summit.nodeId) : null, summit]),
+    ),
+);
 
 /** The summits that a plan's legs reach, whether or not they are waypoints, in walking order. */
 export function summitsOnRoute({ region, legs }: Plan): SummitOnRoute[] {
