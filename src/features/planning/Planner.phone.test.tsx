@@ -112,6 +112,17 @@ test('a long-press on a scramble asks first, and the route then names it', async
   expect(screen.getByText('Scramble: Phantom Edge')).toBeTruthy();
 });
 
+test('a recommended waypoint on a scramble says so before it is chosen', async () => {
+  await longPress(TARN);
+  expect(screen.getByLabelText(/^Add Phantom Edge, scramble, .* away$/)).toHaveTextContent(
+    /Scramble, /,
+  );
+  expect(screen.getByLabelText(/^Add Example Pike, .* away$/)).not.toHaveTextContent(/Scramble/);
+  await tap('Add a place');
+  fireEvent.changeText(screen.getByLabelText('Fell, tarn, pass or start'), 'phantom');
+  expect(screen.getByText(/^Scramble, \d+ m$/)).toBeTruthy();
+});
+
 test('a leg that goes round a scramble says so, and one tap takes it', async () => {
   await longPress(TARN, PIKE);
   expect(screen.getByText('Part of the route goes round a scramble: Phantom Edge')).toBeTruthy();

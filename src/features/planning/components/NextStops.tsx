@@ -7,7 +7,7 @@ import { palette, radius, size, space } from '@shared/design';
 import { formatRange } from '@shared/units';
 import type { RecommendedWaypoint } from '@region';
 import type { Suggestion } from '../rules/suggestions';
-import { PLACE_ICONS } from './placeIcons';
+import { placeIcon } from './placeIcons';
 
 interface NextStopsProps {
   suggestions: readonly Suggestion[];
@@ -26,18 +26,30 @@ export const NextStops = memo(function NextStops({ suggestions, onPick }: NextSt
       aria-label="Recommended waypoints"
       contentContainerStyle={styles.row}
     >
-      {suggestions.map(({ place, distanceM }) => (
+      {suggestions.map(({ place, distanceM, isScramble }) => (
         <Pressable
           key={place.id}
           role="button"
-          aria-label={`Add ${place.name}, ${formatRange(distanceM, units)} away`}
-          style={({ pressed }) => [commonStyles.row, styles.stop, pressed && commonStyles.pressed]}
+          aria-label={`Add ${place.name}, ${isScramble ? 'scramble, ' : ''}${formatRange(distanceM, units)} away`}
+          style={({ pressed }) => [
+            commonStyles.row,
+            styles.stop,
+            isScramble && styles.scramble,
+            pressed && commonStyles.pressed,
+          ]}
           onPress={() => onPick(place)}
         >
-          <Glyph name={PLACE_ICONS[place.kind]} size={18} color={palette.greenDark} />
+          <Glyph
+            name={placeIcon(place, isScramble)}
+            size={18}
+            color={isScramble ? palette.orangeDark : palette.greenDark}
+          />
           <View>
             <Text variant="titleSmall">{place.name}</Text>
-            <Text variant="bodySmall">{formatRange(distanceM, units)} away</Text>
+            <Text variant="bodySmall">
+              {isScramble && 'Scramble, '}
+              {formatRange(distanceM, units)} away
+            </Text>
           </View>
           <Glyph name="plus" size={18} color={palette.greenDark} />
         </Pressable>
@@ -47,6 +59,7 @@ export const NextStops = memo(function NextStops({ suggestions, onPick }: NextSt
 });
 
 const styles = StyleSheet.create({
+  scramble: { backgroundColor: palette.orangeTint },
   row: { gap: space.sm, paddingHorizontal: space.lg },
   stop: {
     minHeight: size.touch,

@@ -7,7 +7,8 @@ import { ActionButton, commonStyles, Glyph, Prompt } from '@shared/components';
 import { palette, size } from '@shared/design';
 import { nameSearch } from '@shared/search';
 import { formatHeight } from '@shared/units';
-import { PLACE_ICONS } from './placeIcons';
+import { isOnScramble } from '../rules/suggestions';
+import { placeIcon } from './placeIcons';
 
 const MOST_MATCHES = 20;
 
@@ -62,7 +63,9 @@ export const PlaceFinder = memo(function PlaceFinder({
             onPress={() => onPick(place)}
           >
             <Glyph
-              name={'kind' in place ? PLACE_ICONS[place.kind] : 'parking'}
+              name={
+                'kind' in place ? placeIcon(place, isOnScramble(region.network, place)) : 'parking'
+              }
               size={20}
               color={palette.green}
             />
@@ -70,6 +73,7 @@ export const PlaceFinder = memo(function PlaceFinder({
               {place.name}
             </Text>
             <Text style={commonStyles.softText}>
+              {isOnScramble(region.network, place) && 'Scramble, '}
               {'kind' in place ? formatHeight(place.heightM, units) : place.area}
             </Text>
           </Pressable>

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { MapLine, MapMarker } from '@features/map';
 import { toGrid } from '@shared/geo';
 import type { Plan } from '@walking';
-import { PLACE_ICONS } from '../components/placeIcons';
+import { placeIcon } from '../components/placeIcons';
 import type { Suggestion } from '../rules/suggestions';
 
 function linesOf({ legs, waypoints }: Plan): MapLine[] {
@@ -31,13 +31,13 @@ function waypointMarkers({ waypoints }: Plan): MapMarker[] {
 /** What the map draws for a plan. A waypoint's marker has its node's id, and a suggestion's its own. */
 export function usePlanOverlays(plan: Plan, suggestions: readonly Suggestion[]) {
   return useMemo(() => {
-    const offered = suggestions.map(({ place: { id, x, y, kind, name } }): MapMarker => ({
-      id,
-      x,
-      y,
+    const offered = suggestions.map(({ place, isScramble }): MapMarker => ({
+      id: place.id,
+      x: place.x,
+      y: place.y,
       look: 'suggestion',
-      icon: PLACE_ICONS[kind],
-      label: `Add ${name} from the map`,
+      icon: placeIcon(place, isScramble),
+      label: `Add ${place.name}${isScramble ? ', a scramble,' : ''} from the map`,
     }));
     return { lines: linesOf(plan), markers: [...waypointMarkers(plan), ...offered] };
   }, [plan, suggestions]);
